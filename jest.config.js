@@ -1,0 +1,52 @@
+const { watchPlugins, ...expoPreset } = require('jest-expo/ios/jest-preset');
+
+const sourceAlias = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+/** Packages that publish only ES modules or untranspiled source, so Babel must process them. */
+const transpiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  'expo',
+  '@gorhom',
+  '@rnmapbox',
+  '@shopify',
+  'rn-emoji-keyboard',
+  'd3-',
+  'internmap',
+  'p-queue',
+  'p-timeout',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${transpiledPackages.join('|')}))`];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper: sourceAlias,
+  transformIgnorePatterns,
+};
+
+module.exports = {
+  watchPlugins,
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/test/e2e/'],
+    },
+    {
+      ...expoPreset,
+      displayName: 'screens',
+      testMatch: ['**/*.test.tsx'],
+      moduleNameMapper: { ...expoPreset.moduleNameMapper, ...sourceAlias },
+      transformIgnorePatterns,
+    },
+    {
+      ...nodeProject,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,35 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { MapFrame, RouteLayout, Size } from '@/flyover/types';
+import type { MapContent } from '@/rendering/types';
+import type { Coordinates, MapTheme } from '@/types';
+
+export interface MapViewHandle {
+  /** Shows a frame without a React render. */
+  showFrame(frame: MapFrame): void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapViewHandle>;
+  content: MapContent;
+  /** Shown on mount and whenever it changes. */
+  frame: MapFrame;
+  /** The size of the view, in screen points. */
+  size: Size;
+  /** Screen points per point of `frame`: it scales the zoom, the lines and the markers alike. */
+  scale: number;
+  /** The height at the bottom that other views cover; the map credit stays above it. */
+  bottomInset?: number;
+  /** Makes the map pan and zoom by touch, and reports a tap with `lon` in −180..180. */
+  onPress?: (coordinates: Coordinates) => void;
+}
+
+export interface MapProvider {
+  MapView: ComponentType<MapViewProps>;
+  /** Must resolve once before the first `MapView` mounts. */
+  setTelemetryEnabled(isEnabled: boolean): Promise<void>;
+  /** Replaces the project's pack. Resolves when it is downloaded; rejects when it cannot be. */
+  saveOfflinePack(projectId: string, theme: MapTheme, route: RouteLayout): Promise<void>;
+  /** Does nothing for a project without a pack. */
+  deleteOfflinePack(projectId: string): Promise<void>;
+}
