@@ -1,0 +1,37 @@
+import type { Device } from '@/services/device/Device';
+import type { Locale } from '@/types';
+
+import { createCallRecorder } from './createCallRecorder';
+import { createObservable } from './createObservable';
+
+export type DeviceCall =
+  | { method: 'playHaptic'; kind: Parameters<Device['playHaptic']>[0] }
+  | { method: 'hideLaunchScreen' | 'openSettings' }
+  | { method: 'openUrl'; url: string };
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+const DEFAULT_LOCALE: Locale = { languageTag: 'en-GB', distanceUnit: 'km' };
+
+/** Failures and suspension apply to `openSettings` and `openUrl`. */
+export function createFakeDevice({ locale = DEFAULT_LOCALE } = {}) {
+  const { control, recordCallOrThrow } = createCallRecorder<DeviceCall, Error>();
+  const state = {
+    isOnline: createObservable(true),
+    isForeground: createObservable(true),
+    isRotationAllowed: createObservable(false),
+    isKeptAwake: createObservable(false),
+  };
+  const device: Device = {
+    ...state,
+    appVersion: '1.0.0',
+    locale,
+    setRotationAllowed: state.isRotationAllowed.setValue,
+    setKeepAwake: state.isKeptAwake.setValue,
+    playHaptic: (kind) => control.calls.push({ method: 'playHaptic', kind }),
+    hideLaunchScreen: () => control.calls.push({ method: 'hideLaunchScreen' }),
+    openSettings: () => recordCallOrThrow({ method: 'openSettings' }),
+    openUrl: (url) => recordCallOrThrow({ method: 'openUrl', url }),
+  };
+  return { ...device, ...state, ...control };
+}
