@@ -1,12 +1,14 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { MapFrame, RouteLayout, Size } from '@/flyover/types';
+import type { MapFrame, Point, RouteLayout, Size } from '@/flyover/types';
 import type { MapContent } from '@/rendering/types';
 import type { Coordinates, MapTheme } from '@/types';
 
 export interface MapViewHandle {
   /** Shows a frame without a React render. */
   showFrame(frame: MapFrame): void;
+  /** Adds `levelCount` to the zoom. The location under `focalPoint`, in screen points, stays there. */
+  zoomBy(levelCount: number, focalPoint: Point): void;
 }
 
 export interface MapViewProps {
@@ -20,6 +22,8 @@ export interface MapViewProps {
   scale: number;
   /** The height at the bottom that other views cover; the map credit stays above it. */
   bottomInset?: number;
+  /** The caller draws `TileSource.credit` over the map, so the view omits its own copy. */
+  hasCreditOverlay?: boolean;
   /** Makes the map pan and zoom by touch, and reports a tap with `lon` in −180..180. */
   onPress?: (coordinates: Coordinates) => void;
 }
