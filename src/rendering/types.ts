@@ -12,6 +12,8 @@ export interface VideoFonts {
   provider: SkTypefaceFontProvider;
   /** Families for the scripts and emoji that Inter lacks. Empty on a phone, which uses system fonts. */
   fallbackFamilies: string[];
+  /** The icon font's code point for each MaterialCommunityIcons name. */
+  iconCodePoints: Record<string, number | string>;
 }
 
 export interface MarkerProperties {

@@ -1,0 +1,21 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { SkiaApi } from './types';
+
+/** Returns a raster image, or null for bytes that do not decode. The caller disposes it. */
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+  const data = skia.Data.fromBytes(bytes);
+  const encodedImage = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!encodedImage) return null;
+
+  // Skia would otherwise decode at draw time, and again after each eviction from its own cache.
+  try {
+    return encodedImage.makeNonTextureImage();
+  } catch {
+    // For a valid header with corrupt pixels CanvasKit throws, where native Skia returns null.
+    return null;
+  } finally {
+    encodedImage.dispose();
+  }
+}

@@ -1,0 +1,48 @@
+import type { VehicleState } from '@/flyover/types';
+import type { Vehicle } from '@/types';
+
+// Skia and the Mapbox layers both draw from these values. Lengths are in points.
+
+export const ROUTE_WIDTH = 6;
+export const ROUTE_CASING_WIDTH = 11;
+
+/** The whole route during the opening, in the route's colour. */
+export const ROUTE_OUTLINE_WIDTH = 4;
+export const ROUTE_OUTLINE_OPACITY = 0.55;
+
+/** The untravelled part of the current leg, in the route's colour. */
+export const DOTTED_LINE_WIDTH = 4.5;
+export const DOTTED_LINE_SPACING = 13;
+export const DOTTED_LINE_OPACITY = 0.6;
+
+/** Sprite pixels per point. */
+export const SPRITE_PIXEL_RATIO = 3;
+
+/** The side of a marker's sprite, its shadow included. */
+export const MARKER_SPRITE_SIZE = 64;
+export const VEHICLE_SPRITE_SIZE = 96;
+
+/** The ring on the stop that the vehicle is heading for. */
+export const DESTINATION_SPRITE_ID = 'destination';
+
+/** Replaces a marker below its `minZoom`. The latest marker is never replaced. */
+export const DOT_SPRITE_ID = 'dot';
+
+/** Drawn under the vehicle and rotated by its `headingDegrees`. */
+export const POINTER_SPRITE_ID = 'pointer';
+
+export function getVehicleSpriteId(type: Vehicle, isMirrored: boolean): string {
+  return isMirrored ? `vehicle:${type}:mirrored` : `vehicle:${type}`;
+}
+
+/** The plane is seen from above and rotates. The others stay upright and face left or right. */
+export function getVehicleSprite({ type, headingDegrees }: VehicleState): {
+  spriteId: string;
+  rotationDegrees: number;
+} {
+  if (type === 'plane') {
+    return { spriteId: getVehicleSpriteId(type, false), rotationDegrees: headingDegrees };
+  }
+  const isHeadingWest = Math.sin((headingDegrees * Math.PI) / 180) < 0;
+  return { spriteId: getVehicleSpriteId(type, isHeadingWest), rotationDegrees: 0 };
+}

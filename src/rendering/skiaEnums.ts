@@ -1,0 +1,35 @@
+import type {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  PathVerb,
+  PointMode,
+  StrokeCap,
+  StrokeJoin,
+  TextAlign,
+  TextDirection,
+  TileMode,
+  BlurStyle,
+} from '@shopify/react-native-skia';
+
+// Importing Skia's enums as values would load its native module, which Node lacks.
+// The compiler checks each value against the enum member in its annotation.
+export const BLUR_NORMAL: BlurStyle.Normal = 0;
+export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
+export const CLIP_INTERSECT: ClipOp.Intersect = 1;
+export const FILTER_NEAREST: FilterMode.Nearest = 0;
+export const FILTER_LINEAR: FilterMode.Linear = 1;
+export const MIPMAP_NONE: MipmapMode.None = 0;
+export const MIPMAP_LINEAR: MipmapMode.Linear = 2;
+export const PAINT_STROKE: PaintStyle.Stroke = 1;
+export const VERB_MOVE: PathVerb.Move = 0;
+export const VERB_LINE: PathVerb.Line = 1;
+export const POINT_MODE_POINTS: PointMode.Points = 0;
+export const CAP_ROUND: StrokeCap.Round = 1;
+export const JOIN_ROUND: StrokeJoin.Round = 1;
+export const ALIGN_LEFT: TextAlign.Left = 0;
+export const ALIGN_CENTER: TextAlign.Center = 2;
+export const DIRECTION_RTL: TextDirection.RTL = 0;
+export const DIRECTION_LTR: TextDirection.LTR = 1;
+export const TILE_CLAMP: TileMode.Clamp = 0;
