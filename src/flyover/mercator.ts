@@ -28,6 +28,10 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE_POINTS * 2 ** zoom;
 }
 
+export function getZoomForWorldSize(worldSize: number): number {
+  return Math.log2(worldSize / TILE_SIZE_POINTS);
+}
+
 export function projectToScreen(coordinates: Coordinates, camera: Camera, viewport: Size): Point {
   const worldSize = getWorldSize(camera.zoom);
   const centre = projectToWorld(camera.lon, camera.lat);

@@ -46,6 +46,8 @@ export interface MapFrame {
   /** Scale of the marker of stop `reachedStopCount - 1`, which overshoots 1 as it appears. */
   latestMarkerScale: number;
   vehicle: VehicleState | null;
+  /** Opacity of the whole route's outline, which shows the trip's shape during the opening. */
+  routeOutlineOpacity: number;
   /** Tiles of level `floor(tileLevel)` are opaque; the fraction is the next level's opacity. */
   tileLevel: number;
 }
