@@ -1,0 +1,88 @@
+import type { Journey, JourneyContext, Photo, Stop } from '@/types';
+
+import { getMeanCoordinates } from '../geometry/meanCoordinates';
+import { listPhotoTimes } from '../grouping/fitStopToPhotos';
+import { createStop, hasLocation, isGroupedByRule, listStopGroups } from '../grouping/stopGroups';
+import { assembleJourney } from './assembleJourney';
+import { mergeGroups } from './mergeGroups';
+import { markPhotoMoved, markPhotosMoved } from './photoLists';
+
+// These edits ignore an unknown stopId, because a double tap repeats an edit that removed it.
+
+/** The stop's photos move to Unplaced. */
+export function deleteStop(journey: Journey, stopId: string, context: JourneyContext): Journey {
+  const groups = listStopGroups(journey).filter(({ stop }) => stop.id !== stopId);
+  const photos = markPhotosMoved(journey.photos, (photo) => photo.stopId === stopId);
+  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'default' });
+}
+
+/** `toIndex` is the stop's index after the move, clamped to the list. */
+export function moveStop(
+  journey: Journey,
+  stopId: string,
+  toIndex: number,
+  context: JourneyContext,
+): Journey {
+  const groups = listStopGroups(journey);
+  const fromIndex = groups.findIndex(({ stop }) => stop.id === stopId);
+  if (fromIndex === -1) return journey;
+  groups.splice(Math.max(0, toIndex), 0, ...groups.splice(fromIndex, 1));
+  const { photos } = journey;
+  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'default' });
+}
+
+export function mergeWithNextStop(
+  journey: Journey,
+  stopId: string,
+  context: JourneyContext,
+): Journey {
+  const groups = listStopGroups(journey);
+  const index = groups.findIndex(({ stop }) => stop.id === stopId);
+  const [first, second] = [groups[index], groups[index + 1]];
+  if (!first || !second) return journey;
+  groups.splice(index, 2, mergeGroups(first, second));
+  const { photos } = journey;
+  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'inferred' });
+}
+
+/** The user made the stop, so it is manual and regrouping keeps it. */
+function createSplitStop(id: string, original: Stop, photos: Photo[]): Stop {
+  const mean =
+    getMeanCoordinates(photos.filter(isGroupedByRule)) ??
+    getMeanCoordinates(photos.filter(hasLocation));
+  const { arrivedAt, departedAt } = original;
+  return { ...createStop(id, mean ?? original, 'manual'), arrivedAt, departedAt };
+}
+
+/**
+ * Moves `photoIds` to a new stop at their mean location: before the stop if they start earlier
+ * than its other photos, else after it. At least one photo must move, and one must stay.
+ */
+export function splitStop(
+  journey: Journey,
+  stopId: string,
+  photoIds: readonly string[],
+  context: JourneyContext,
+): Journey {
+  const groups = listStopGroups(journey);
+  const group = groups.find(({ stop }) => stop.id === stopId);
+  if (!group) return journey;
+  const splitPhotos = group.photos.filter((photo) => photoIds.includes(photo.id));
+  const keptPhotos = group.photos.filter((photo) => !photoIds.includes(photo.id));
+  if (splitPhotos.length === 0 || keptPhotos.length === 0) return journey;
+
+  const parts = [
+    { ...group, photos: keptPhotos },
+    {
+      ...group,
+      stop: createSplitStop(context.createId(), group.stop, splitPhotos),
+      photos: splitPhotos.map(markPhotoMoved),
+    },
+  ];
+  if (Math.min(...listPhotoTimes(splitPhotos)) < Math.min(...listPhotoTimes(keptPhotos))) {
+    parts.reverse();
+  }
+  groups.splice(group.stop.index, 1, ...parts);
+  const { photos } = journey;
+  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'inferred' });
+}
