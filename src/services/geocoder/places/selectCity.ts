@@ -1,0 +1,69 @@
+import { isDistrictName, simplifyDistrictName, simplifyName } from './nameWording';
+import { type Address, listValues, type NominatimResult } from './NominatimResult';
+import { selectMetropolis } from './selectMetropolis';
+import { selectLandscapeName } from './selectSpot';
+
+const URBAN_KEYS = ['borough', 'city_district', 'suburb', 'quarter', 'neighbourhood'];
+const REGION_KEYS = [
+  'island',
+  'county',
+  'state_district',
+  'province',
+  'state',
+  'territory',
+  'region',
+  'archipelago',
+  'country',
+];
+
+/** Census areas and the like, which nobody names as a destination. */
+const UNINFORMATIVE_REGION = /^Unorgani[sz]ed |^Division No|Census Area$/;
+
+/**
+ * In the countryside, `city` and `town` are often a merged municipality, so the smallest settlement
+ * is the real one. In a built-up area, a `village` is only a part of the city.
+ */
+function getSettlementKeys(address: Address): string[] {
+  const isUrban = listValues(address, URBAN_KEYS).length > 0;
+  const isRegionSeat = address.city !== undefined && address.city === address.county;
+  if (!isUrban && !isRegionSeat) return ['village', 'town', 'city'];
+  // A British `city` above a `town` is a local government district.
+  return address.country_code === 'gb' ? ['town', 'city', 'village'] : ['city', 'town', 'village'];
+}
+
+function selectSettlement(address: Address): string | null {
+  const hasCityParts = listValues(address, ['borough', 'suburb']).length > 0;
+  const keys = [...getSettlementKeys(address), ...(hasCityParts ? [] : ['hamlet'])];
+  const settlement = listValues(address, keys).find((name) => !isDistrictName(name));
+  return settlement ? simplifyName(settlement) : null;
+}
+
+/** For an address whose settlement keys hold only districts, or nothing. */
+function selectDistrict(address: Address): string | null {
+  const [district] = listValues(address, ['village', 'town', 'city']);
+  const subdistrict = address.suburb?.match(/Sub-?district$|^ตำบล/) ? address.suburb : undefined;
+  if (district) return simplifyDistrictName(subdistrict ?? district);
+
+  const { municipality } = address;
+  if (municipality && !isDistrictName(municipality)) return simplifyName(municipality);
+  // With a borough or a city district, the county is the city. A suburb alone is a settlement.
+  const isCityCounty = listValues(address, ['borough', 'city_district']).length > 0;
+  const [settlement] = listValues(address, isCityCounty ? [] : ['hamlet', 'suburb']);
+  return settlement ? simplifyName(settlement) : null;
+}
+
+function selectRegion(address: Address): string | null {
+  const region = listValues(address, REGION_KEYS).find((name) => !UNINFORMATIVE_REGION.test(name));
+  return region ? simplifyName(region) : null;
+}
+
+/** The name that a traveller gives as the destination: a settlement, else a landscape or a region. */
+export function selectCity(result: NominatimResult): string | null {
+  return (
+    selectMetropolis(result) ??
+    selectSettlement(result.address) ??
+    selectLandscapeName(result) ??
+    selectDistrict(result.address) ??
+    selectRegion(result.address)
+  );
+}

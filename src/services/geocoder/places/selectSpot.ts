@@ -1,0 +1,80 @@
+import { selectFirstName, simplifyName } from './nameWording';
+import { listValues, type NominatimResult } from './NominatimResult';
+
+/** A pattern on `type` for each `category`. */
+type TagFilter = Partial<Record<string, RegExp>>;
+
+/** Features that are a destination of their own. */
+const LANDSCAPE_TAGS: TagFilter = {
+  boundary: /^(national_park|protected_area)$/,
+  leisure: /^nature_reserve$/,
+  natural: /^(?!tree|shrub|stone)/,
+  place: /^(island|islet|archipelago|sea|ocean)$/,
+  water: /./,
+  waterway: /^waterfall$/,
+};
+
+/** Objects that travellers visit. The nearest object is as often a bench, a shop or a house. */
+const LANDMARK_TAGS: TagFilter = {
+  aerialway: /^station$/,
+  aeroway: /^(aerodrome|terminal)$/,
+  amenity:
+    /^(arts_centre|bar|cafe|casino|ferry_terminal|fountain|library|marketplace|monastery|place_of_worship|planetarium|pub|public_bath|restaurant|theatre|townhall|university)$/,
+  building:
+    /^(castle|cathedral|church|mosque|museum|palace|shrine|stadium|synagogue|temple|train_station)$/,
+  highway: /^(pedestrian|trailhead)$/,
+  historic: /^(?!boundary_stone|milestone|wayside_)/,
+  leisure: /^(beach_resort|garden|golf_course|marina|park|stadium|water_park)$/,
+  man_made: /^(bridge|lighthouse|observatory|pier|tower|windmill)$/,
+  place: /^square$/,
+  railway: /^(halt|station)$/,
+  shop: /^(department_store|mall)$/,
+  tourism: /^(?!apartment|chalet|guest_house|information)/,
+};
+
+/** Where even the street's name would reveal someone's home. */
+const HOME_TAGS: TagFilter = {
+  building:
+    /^(apartments|bungalow|cabin|detached|farm|house|residential|semidetached_house|terrace)$/,
+  highway: /^(living_street|residential|service)$/,
+  place: /^(farm|house|houses|isolated_dwelling)$/,
+};
+
+/** Old responses have no `category`, and name the object under one of these address keys. */
+const LANDMARK_ADDRESS_KEYS = ['tourism', 'attraction', 'historic', 'museum', 'viewpoint'];
+
+function hasTag({ category, type }: NominatimResult, filter: TagFilter): boolean {
+  return filter[category]?.test(type) ?? false;
+}
+
+/** Unlike in a settlement's name, "/" and "-" without more context belong to the name. */
+function selectObjectName(name: string | null | undefined): string | null {
+  const firstName = name?.split(/;| \/ /)[0]?.trim();
+  const isOnlyNumber = !firstName || /^[\d\s/-]+[a-z]?$/i.test(firstName);
+  return isOnlyNumber ? null : firstName;
+}
+
+export function selectLandscapeName(result: NominatimResult): string | null {
+  return result.name && hasTag(result, LANDSCAPE_TAGS) ? selectFirstName(result.name) : null;
+}
+
+/** The landmark at a reverse lookup's coordinates, else the street, and never a private address. */
+export function selectSpot(result: NominatimResult): string | null {
+  const { address, category, name } = result;
+  const [landmark] =
+    category === ''
+      ? listValues(address, LANDMARK_ADDRESS_KEYS)
+      : hasTag(result, LANDMARK_TAGS)
+        ? [name]
+        : [];
+  const street = hasTag(result, HOME_TAGS) ? null : (address.pedestrian ?? address.road);
+  return selectLandscapeName(result) ?? selectObjectName(landmark) ?? selectObjectName(street);
+}
+
+/** The name of whatever the user searched for. A house is named by its street. */
+export function selectSearchName(result: NominatimResult): string | null {
+  const { address, category, name } = result;
+  const isSettlement = category === 'boundary' || category === 'place';
+  if (name && isSettlement && !hasTag(result, HOME_TAGS)) return simplifyName(name);
+  return selectObjectName(name) ?? selectObjectName(address.road);
+}
