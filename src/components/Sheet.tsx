@@ -1,0 +1,107 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/styles/colors';
+import { durations, radii, spacing } from '@/styles/tokens';
+
+import { Button } from './Button';
+import { useBackButton } from './useBackButton';
+
+const ANIMATION = { duration: durations.sheetMs };
+
+interface SheetProps {
+  children: ReactNode;
+  /** Called once the sheet has slid away; the parent then unmounts it. */
+  onClose: () => void;
+  /** The last button, which closes the sheet. */
+  closeLabel?: 'Done' | 'Cancel';
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+/**
+ * A bottom sheet as high as its content, open while mounted. The content renders outside the
+ * navigator, so it takes callbacks instead of using navigation hooks.
+ */
+export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [isClosing, setIsClosing] = useState(false);
+  const startClosing = () => setIsClosing(true);
+  const finishClosing = useEffectEvent(onClose);
+  useBackButton(startClosing);
+
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.close();
+    // BottomSheet ignores `close` until it is laid out, so its `onClose` alone is not dependable.
+    const timer = setTimeout(finishClosing, durations.sheetMs);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal onAccessibilityEscape={startClosing} style={styles.layer}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={ANIMATION}
+          maxDynamicContentSize={height - insets.top - spacing.xl}
+          backdropComponent={SheetBackdrop}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            ]}
+          >
+            {children}
+            <Button
+              label={closeLabel}
+              variant={closeLabel === 'Done' ? 'primary' : 'secondary'}
+              onPress={startClosing}
+            />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    borderRadius: 0,
+  },
+  handle: { width: 40, height: 5, backgroundColor: colors.track },
+  content: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, gap: spacing.lg },
+});
