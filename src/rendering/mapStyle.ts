@@ -1,5 +1,5 @@
 import type { VehicleState } from '@/flyover/types';
-import type { Vehicle } from '@/types';
+import type { MarkerStyle, Vehicle } from '@/types';
 
 // Skia and the Mapbox layers both draw from these values. Lengths are in points.
 
@@ -16,11 +16,17 @@ export const DOTTED_LINE_SPACING = 13;
 export const DOTTED_LINE_OPACITY = 0.6;
 
 /** Sprite pixels per point. */
-export const SPRITE_PIXEL_RATIO = 3;
+export const SPRITE_PIXEL_RATIO = 2;
 
-/** The side of a marker's sprite, its shadow included. */
-export const MARKER_SPRITE_SIZE = 64;
-export const VEHICLE_SPRITE_SIZE = 96;
+export const MARKER_DIAMETERS: Record<MarkerStyle, number> = {
+  curated: 36,
+  icons: 40,
+  emoji: 44,
+  images: 52,
+};
+
+/** The space around a sprite's disc, which holds its shadow. */
+export const SPRITE_MARGIN = 8;
 
 /** The ring on the stop that the vehicle is heading for. */
 export const DESTINATION_SPRITE_ID = 'destination';

@@ -1,4 +1,5 @@
 import type {
+  BlurStyle,
   ClipOp,
   FilterMode,
   MipmapMode,
@@ -10,7 +11,6 @@ import type {
   TextAlign,
   TextDirection,
   TileMode,
-  BlurStyle,
 } from '@shopify/react-native-skia';
 
 // Importing Skia's enums as values would load its native module, which Node lacks.
@@ -18,17 +18,15 @@ import type {
 export const BLUR_NORMAL: BlurStyle.Normal = 0;
 export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
-export const FILTER_NEAREST: FilterMode.Nearest = 0;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
-export const MIPMAP_LINEAR: MipmapMode.Linear = 2;
 export const PAINT_STROKE: PaintStyle.Stroke = 1;
 export const VERB_MOVE: PathVerb.Move = 0;
 export const VERB_LINE: PathVerb.Line = 1;
 export const POINT_MODE_POINTS: PointMode.Points = 0;
 export const CAP_ROUND: StrokeCap.Round = 1;
 export const JOIN_ROUND: StrokeJoin.Round = 1;
-export const ALIGN_LEFT: TextAlign.Left = 0;
+export const ALIGN_START: TextAlign.Start = 4;
 export const ALIGN_CENTER: TextAlign.Center = 2;
 export const DIRECTION_RTL: TextDirection.RTL = 0;
 export const DIRECTION_LTR: TextDirection.LTR = 1;

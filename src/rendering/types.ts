@@ -16,6 +16,11 @@ export interface VideoFonts {
   iconCodePoints: Record<string, number | string>;
 }
 
+export interface DrawingTools {
+  skia: SkiaApi;
+  fonts: VideoFonts;
+}
+
 export interface MarkerProperties {
   stopIndex: number;
   /** A key of `MapContent.sprites` that describes the picture, such as `number:3` or `emoji:🌵`. */

@@ -1,0 +1,83 @@
+import { clamp, easeInOut, getFraction, interpolate } from '@/flyover/interpolation';
+import { projectToWorld } from '@/flyover/mercator';
+import type { MapFrame } from '@/flyover/types';
+import type { Coordinates } from '@/types';
+
+import {
+  DESTINATION_SPRITE_ID,
+  DOT_SPRITE_ID,
+  getVehicleSprite,
+  MARKER_DIAMETERS,
+  POINTER_SPRITE_ID,
+} from '../mapStyle';
+import type { MapContent } from '../types';
+import { getSeparationZoom } from './markerOverlap';
+
+export interface SpritePlacement extends Coordinates {
+  spriteId: string;
+  scale: number;
+  /** Clockwise. */
+  rotationDegrees: number;
+}
+
+/** A marker shrinks into its dot over this many zoom levels below its `minZoom`. */
+const SHRINK_ZOOM_RANGE = 0.3;
+
+function getScaleAtZoom(zoom: number, minZoom: number): number {
+  return easeInOut(getFraction(zoom, minZoom - SHRINK_ZOOM_RANGE, minZoom));
+}
+
+function placeSprite({ lon, lat }: Coordinates, spriteId: string, scale = 1, rotationDegrees = 0) {
+  return { lon, lat, spriteId, scale, rotationDegrees };
+}
+
+/** The sprites of a frame, from bottom to top. */
+export function listSpritePlacements(content: MapContent, frame: MapFrame): SpritePlacement[] {
+  const { camera, reachedStopCount, latestMarkerScale, vehicle } = frame;
+  const markers = content.markers.features
+    .slice(0, reachedStopCount + 1)
+    .map(({ properties, geometry }) => {
+      const [lon, lat] = geometry.coordinates as [number, number];
+      const point = projectToWorld(lon, lat);
+      return { ...properties, lon, lat, point, diameter: MARKER_DIAMETERS.curated };
+    });
+  const latestIndex = reachedStopCount - 1;
+  const arrivalFraction = clamp(latestMarkerScale, 0, 1);
+
+  /** The stop at `focusIndex` is whole, and the markers that it would cover give way. */
+  function getMarkerScale(stopIndex: number, focusIndex: number) {
+    const marker = markers[stopIndex]!;
+    const focus = markers[focusIndex];
+    if (!focus || stopIndex === focusIndex) return 1;
+    return getScaleAtZoom(camera.zoom, Math.max(marker.minZoom, getSeparationZoom(marker, focus)));
+  }
+
+  const dots: SpritePlacement[] = [];
+  const discs: SpritePlacement[] = [];
+  markers.slice(0, Math.max(0, latestIndex)).forEach((marker, stopIndex) => {
+    const scale = interpolate(
+      getMarkerScale(stopIndex, latestIndex - 1),
+      getMarkerScale(stopIndex, latestIndex),
+      arrivalFraction,
+    );
+    if (scale < 1) dots.push(placeSprite(marker, DOT_SPRITE_ID));
+    discs.push(placeSprite(marker, marker.spriteId, scale));
+  });
+
+  const destination = markers[reachedStopCount];
+  if (destination && vehicle) {
+    discs.push(placeSprite(destination, DESTINATION_SPRITE_ID, vehicle.scale));
+  }
+  const latest = markers[latestIndex];
+  if (latest) discs.push(placeSprite(latest, latest.spriteId, latestMarkerScale));
+  if (vehicle) {
+    const { spriteId, rotationDegrees } = getVehicleSprite(vehicle);
+    discs.push(
+      placeSprite(vehicle, POINTER_SPRITE_ID, vehicle.scale, vehicle.headingDegrees),
+      placeSprite(vehicle, spriteId, vehicle.scale, rotationDegrees),
+    );
+  }
+  return [...dots, ...discs].filter(
+    ({ spriteId, scale }) => scale > 0 && content.sprites.has(spriteId),
+  );
+}

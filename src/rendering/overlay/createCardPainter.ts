@@ -1,0 +1,102 @@
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
+import type { Rectangle, Size } from '@/flyover/types';
+import { colors } from '@/styles/colors';
+
+import type { ResourceScope } from '../createResourceScope';
+import { createFillPaint } from '../paints';
+import { expandRectangle, getCentre, placeAround, roundCorners } from '../rectangles';
+import { CLIP_INTERSECT, FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
+import type { SkiaApi } from '../types';
+import { clipOutInterior, type Painter } from './createPainter';
+
+export const CARD_BORDER_WIDTH = 6;
+const CARD_RADIUS = 20;
+
+export interface Card {
+  image: SkImage;
+  imageSize: Size;
+  /** Before the tilt, the border included. */
+  bounds: Rectangle;
+  tiltDegrees: number;
+  /** 1 shows the whole image. */
+  zoom: number;
+  opacity: number;
+  /** Nothing under it is drawn, so the stack fades as one object. */
+  hidesLowerCards: boolean;
+}
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** The largest card with the image's shape that stays inside `area` when it is tilted. */
+export function fitCard(imageSize: Size, area: Size, tiltDegrees: number): Size {
+  const sine = Math.abs(Math.sin((tiltDegrees * Math.PI) / 180));
+  const borders = 2 * CARD_BORDER_WIDTH;
+  const scale = Math.min(
+    (area.width - borders) / (imageSize.width + imageSize.height * sine),
+    (area.height - borders) / (imageSize.height + imageSize.width * sine),
+  );
+  return { width: imageSize.width * scale + borders, height: imageSize.height * scale + borders };
+}
+
+function getRadius({ bounds }: Card): number {
+  return Math.min(CARD_RADIUS, Math.min(bounds.width, bounds.height) / 8 + CARD_BORDER_WIDTH);
+}
+
+function rotateAboutCard(canvas: SkCanvas, { bounds }: Card, degrees: number) {
+  const { x, y } = getCentre(bounds);
+  canvas.rotate(degrees, x, y);
+}
+
+/** Returns a function that draws cards from bottom to top. */
+export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: Painter) {
+  const paint = scope.add(createFillPaint(skia, colors.background));
+
+  function drawFace(canvas: SkCanvas, card: Card) {
+    const { image, imageSize, bounds, zoom } = card;
+    const radius = getRadius(card);
+    const photoBounds = expandRectangle(bounds, -CARD_BORDER_WIDTH + 1);
+    const crop = placeAround(getCentre({ x: 0, y: 0, ...imageSize }), {
+      width: imageSize.width / zoom,
+      height: imageSize.height / zoom,
+    });
+    paint.setAlphaf(card.opacity);
+    canvas.save();
+    // The border covers this edge, so it needs no anti-aliasing, which is slow in a clip.
+    canvas.clipRRect(
+      roundCorners(photoBounds, radius - CARD_BORDER_WIDTH + 1),
+      CLIP_INTERSECT,
+      false,
+    );
+    canvas.drawImageRectOptions(image, crop, photoBounds, FILTER_LINEAR, MIPMAP_NONE, paint);
+    canvas.restore();
+    const opening = roundCorners(
+      expandRectangle(bounds, -CARD_BORDER_WIDTH),
+      radius - CARD_BORDER_WIDTH,
+    );
+    canvas.drawDRRect(roundCorners(bounds, radius), opening, paint);
+  }
+
+  return function drawCards(canvas: SkCanvas, cards: Card[]) {
+    const card = cards[cards.length - 1];
+    if (!card) return;
+    const lowerCards = cards.slice(0, -1);
+    if (!card.hidesLowerCards) drawCards(canvas, lowerCards);
+
+    const saveCount = canvas.save();
+    rotateAboutCard(canvas, card, card.tiltDegrees);
+    canvas.save();
+    clipOutInterior(canvas, card.bounds, getRadius(card));
+    if (card.hidesLowerCards && lowerCards.length > 0) {
+      rotateAboutCard(canvas, card, -card.tiltDegrees);
+      drawCards(canvas, lowerCards);
+      rotateAboutCard(canvas, card, card.tiltDegrees);
+    }
+    painter.drawShadow(canvas, card.bounds, card.opacity);
+    canvas.restore();
+    drawFace(canvas, card);
+    canvas.restoreToCount(saveCount);
+  };
+}
