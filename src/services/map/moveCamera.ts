@@ -1,14 +1,24 @@
-import { unprojectFromScreen } from '@/flyover/mercator';
+import { clamp } from '@/flyover/interpolation';
+import {
+  getWorldSize,
+  projectToWorld,
+  unprojectFromScreen,
+  unprojectFromWorld,
+} from '@/flyover/mercator';
 import type { Camera, Point, Size } from '@/flyover/types';
 
 /** The zoom range of a map that the user moves. */
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
 
-/** Moves the map by `offset`, in the points of `camera`. */
+/** Moves the map by `offset` points, and stops at the top and bottom edges of the world. */
 export function panCamera(camera: Camera, offset: Point, viewport: Size): Camera {
-  const centre = { x: viewport.width / 2 - offset.x, y: viewport.height / 2 - offset.y };
-  return { ...unprojectFromScreen(centre, camera, viewport), zoom: camera.zoom };
+  const worldSize = getWorldSize(camera.zoom);
+  const centre = projectToWorld(camera.lon, camera.lat);
+  const halfHeight = Math.min(0.5, viewport.height / 2 / worldSize);
+  const x = centre.x - offset.x / worldSize;
+  const y = clamp(centre.y - offset.y / worldSize, halfHeight, 1 - halfHeight);
+  return { ...unprojectFromWorld({ x, y }), zoom: camera.zoom };
 }
 
 /** Adds `levelCount` to the zoom and keeps the location under `focalPoint` at that point. */
@@ -18,7 +28,7 @@ export function zoomCamera(
   focalPoint: Point,
   viewport: Size,
 ): Camera {
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, camera.zoom + levelCount));
+  const zoom = clamp(camera.zoom + levelCount, MIN_ZOOM, MAX_ZOOM);
   const centredCamera = { ...unprojectFromScreen(focalPoint, camera, viewport), zoom };
   const offset = { x: focalPoint.x - viewport.width / 2, y: focalPoint.y - viewport.height / 2 };
   return panCamera(centredCamera, offset, viewport);
