@@ -20,6 +20,12 @@ export interface AssetQuery {
   createdBetween?: { from: number; to: number };
 }
 
+export interface PickedAssets {
+  readings: AssetReading[];
+  /** Picked photos that the library cannot identify or read. */
+  unreadableCount: number;
+}
+
 export interface PhotoLibrary {
   getPermission(): Promise<PhotoPermission>;
   requestPermission(): Promise<PhotoPermission>;
@@ -37,7 +43,7 @@ export interface PhotoLibrary {
    * Opens the system picker, and resolves to no readings when the user cancels. Null on a platform
    * whose picker removes locations. Needs full access.
    */
-  pickFromAlbums: ((selectionLimit: number) => Promise<AssetReading[]>) | null;
+  pickFromAlbums: ((selectionLimit: number) => Promise<PickedAssets>) | null;
   /** False when the asset is deleted or outside a limited grant. Needs permission. */
   hasAsset(assetUri: string): Promise<boolean>;
   /** An upright JPEG whose long side is at most `maxSizePx`. Rejects when the photo cannot be loaded. */
