@@ -10,7 +10,7 @@ function joinTexts(texts: string[], separator: string, maxLength: number): strin
   return normalizeText([...distinctTexts].join(separator), maxLength);
 }
 
-function mergeStops(keptStop: Stop, stops: Stop[]): Stop {
+function combineStops(keptStop: Stop, stops: Stop[]): Stop {
   const typedNames = stops.map((stop) => (stop.nameSource === 'user' ? stop.placeName : ''));
   const placeName = joinTexts(typedNames, ' & ', MAX_NAME_LENGTH);
   const captions = stops.map((stop) => stop.caption);
@@ -29,18 +29,22 @@ function mergeStops(keptStop: Stop, stops: Stop[]): Stop {
 }
 
 /**
- * The merged stop stays at the pinned stop, else at the one with more photos: the mean of two
- * towns is in neither. The other stop's photos count as moved, so regrouping keeps the merge.
+ * The merged stop stays at a pinned stop, else at the one with the most photos: the mean of two
+ * towns is in neither. The other photos count as moved, so regrouping keeps the merge.
  */
-export function mergeGroups(first: StopGroup, second: StopGroup): StopGroup {
-  const keepsSecond =
-    first.stop.isPinnedByUser === second.stop.isPinnedByUser
-      ? second.photos.length > first.photos.length
-      : second.stop.isPinnedByUser;
-  const [kept, absorbed] = keepsSecond ? [second, first] : [first, second];
+export function mergeGroups(groups: StopGroup[]): StopGroup {
+  const keptGroup = [...groups].sort(
+    (first, second) =>
+      Number(second.stop.isPinnedByUser) - Number(first.stop.isPinnedByUser) ||
+      second.photos.length - first.photos.length,
+  )[0]!;
+  const stops = groups.map((group) => group.stop);
+  const photos = groups.flatMap((group) =>
+    group === keptGroup ? group.photos : group.photos.map(markPhotoMoved),
+  );
   return {
-    stop: mergeStops(kept.stop, [first.stop, second.stop]),
-    photos: orderStopPhotos([...kept.photos, ...absorbed.photos.map(markPhotoMoved)], kept.photos),
-    sourceRange: { firstIndex: first.stop.index, lastIndex: second.stop.index },
+    stop: combineStops(keptGroup.stop, stops),
+    photos: orderStopPhotos(photos, keptGroup.photos),
+    sourceRange: { firstIndex: stops[0]!.index, lastIndex: stops[stops.length - 1]!.index },
   };
 }

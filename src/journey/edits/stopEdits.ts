@@ -31,18 +31,28 @@ export function moveStop(
   return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'default' });
 }
 
+/** Has no effect unless `stopIds` are two or more consecutive stops, in their order. */
+export function mergeStops(
+  journey: Journey,
+  stopIds: readonly string[],
+  context: JourneyContext,
+): Journey {
+  const groups = listStopGroups(journey);
+  const index = groups.findIndex(({ stop }) => stop.id === stopIds[0]);
+  const isConsecutive = stopIds.every((id, offset) => groups[index + offset]?.stop.id === id);
+  if (stopIds.length < 2 || !isConsecutive) return journey;
+  groups.splice(index, stopIds.length, mergeGroups(groups.slice(index, index + stopIds.length)));
+  const { photos } = journey;
+  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'inferred' });
+}
+
 export function mergeWithNextStop(
   journey: Journey,
   stopId: string,
   context: JourneyContext,
 ): Journey {
-  const groups = listStopGroups(journey);
-  const index = groups.findIndex(({ stop }) => stop.id === stopId);
-  const [first, second] = [groups[index], groups[index + 1]];
-  if (!first || !second) return journey;
-  groups.splice(index, 2, mergeGroups(first, second));
-  const { photos } = journey;
-  return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'inferred' });
+  const leg = journey.legs.find(({ fromStopId }) => fromStopId === stopId);
+  return leg ? mergeStops(journey, [stopId, leg.toStopId], context) : journey;
 }
 
 /** The user made the stop, so it is manual and regrouping keeps it. */
