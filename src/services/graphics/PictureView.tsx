@@ -1,8 +1,11 @@
-import { SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
+import { SkiaPictureView, type ISkiaViewApi, type SkPicture } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PictureViewProps } from './Graphics';
+
+/** A global that Skia installs on every platform. */
+declare const SkiaViewApi: ISkiaViewApi;
 
 /** Skia numbers its own views upwards from 1,000, so these ids never collide with them. */
 let nextViewId = 1_000_000_000;

@@ -27,7 +27,7 @@ const FONT_ASSETS: FontAsset[] = [
   { family: TEXT_FAMILY, assetModule: Inter_700Bold },
   { family: TEXT_FAMILY, assetModule: Inter_800ExtraBold },
   { family: TEXT_FAMILY, assetModule: Inter_900Black },
-  { family: ICON_FAMILY, assetModule: MaterialCommunityIcons.font['material-community'] },
+  { family: ICON_FAMILY, assetModule: MaterialCommunityIcons.font['material-community'] as number },
 ];
 
 export function createSkiaGraphics({
