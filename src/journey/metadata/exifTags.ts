@@ -20,12 +20,18 @@ export function readText(value: unknown): string {
   return typeof value === 'string' ? value.replace(/\0/g, '').trim() : '';
 }
 
-function parseRational(value: unknown): number {
+function parseRational(value: unknown, componentIndex: number): number {
   if (typeof value === 'number') return value;
-  const [numerator = '', denominator = '1'] = readText(value).split('/');
-  // Some cameras write an unused component as 0/0.
-  if (numerator === '0') return 0;
+  const text = readText(value);
+  // Some cameras write unused minutes or seconds as 0/0.
+  if (text === '0/0' && componentIndex > 0) return 0;
+  const [numerator = '', denominator = '1'] = text.split('/');
   return numerator === '' ? NaN : Number(numerator) / Number(denominator);
+}
+
+function splitComponents(value: unknown): unknown[] {
+  if (Array.isArray(value)) return value;
+  return typeof value === 'string' ? readText(value).split(/[,:\s]+/) : [value];
 }
 
 /**
@@ -33,11 +39,7 @@ function parseRational(value: unknown): number {
  * as "56/1,9/1,1400/100" and "19:25:24". NaN when `value` is absent or malformed.
  */
 export function parseSexagesimal(value: unknown): number {
-  const components: unknown[] = Array.isArray(value)
-    ? value
-    : typeof value === 'string'
-      ? readText(value).split(/[,:\s]+/)
-      : [value];
+  const components = splitComponents(value);
   if (components.length === 0 || components.length > 3) return NaN;
   return components.map(parseRational).reduce((sum, part, index) => sum + part / 60 ** index);
 }

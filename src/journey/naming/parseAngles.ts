@@ -9,7 +9,7 @@ export interface Angle {
 
 const TOKEN_PATTERN = /[+-]?\d+(?:\.\d+)?(?: ?[°'"])?|\S/g;
 const ANGLE_PATTERN =
-  /^(?:([NSEW]) )?([+-])?([\d.]+)(°)?(?: ([\d.]+)'?(?: ([\d.]+)"?)?)?(?: ([NSEW]))?$/;
+  /^(?:([NSEW]) )?([+-])?(\d[\d.]*)(°)?(?: (\d[\d.]*)'?(?: (\d[\d.]*)"?)?)?(?: ([NSEW]))?$/;
 
 function parseAngle(tokens: string[]): Angle | null {
   const match = ANGLE_PATTERN.exec(tokens.join(' '));
@@ -17,7 +17,7 @@ function parseAngle(tokens: string[]): Angle | null {
   const [, prefix, sign, degrees, degreeSign, minutes, seconds, suffix] = match;
   const components = [degrees, minutes, seconds].filter((text) => text !== undefined);
   const hasInnerFraction = components.slice(0, -1).some((text) => text.includes('.'));
-  if ((prefix && suffix) || hasInnerFraction || components.includes('.')) return null;
+  if ((prefix && suffix) || hasInnerFraction) return null;
   return {
     hemisphere: prefix ?? suffix ?? null,
     isNegative: sign === '-',

@@ -42,7 +42,8 @@ function normalizeText(text: string): string {
 
 /** Converts decimal commas to points. Null when a comma can be read in two ways. */
 function resolveCommas(text: string): string | null {
-  if (text.includes('.')) return text;
+  // Beside a decimal point, a comma between digits must be the only separator.
+  if (text.includes('.')) return /^[+-]?\d+,\d+[ ,;]|[ ,;][+-]?\d+,\d+$/.test(text) ? null : text;
   if (/^[+-]?\d+,\d+$/.test(text)) return null;
   const resolvedText = text
     .replace(/^([+-]?\d+,\d+),(\d+,\d+)$/, '$1 $2')

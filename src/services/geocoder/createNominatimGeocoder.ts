@@ -11,18 +11,23 @@ const SEARCH_RESULT_COUNT = 8;
 /** The only zoom at which the response includes points of interest. */
 const BUILDING_ZOOM = 18;
 
+/** "zh-Hant-TW", "zh-Hant", "zh", "en": names are rarely tagged with a region. */
+function listFallbackLanguages(language: string): string[] {
+  const subtags = language.split('-');
+  const shorterTags = subtags.map((_, index) => subtags.slice(0, subtags.length - index).join('-'));
+  return [...new Set([...shorterTags, 'en'])];
+}
+
 /** `language` is a BCP 47 tag. A name without a translation is in English, else in the local language. */
 export function createNominatimGeocoder({
   language,
   ...serviceOptions
 }: ServiceOptions & { language: string }): Geocoder {
   const queue = createRequestQueue(serviceOptions);
-  // Most names are tagged with the bare language, which would otherwise rank below English.
-  const languages = new Set([language, language.replace(/-.*/, ''), 'en']);
   const commonParams = {
     format: 'jsonv2',
     addressdetails: 1,
-    'accept-language': [...languages].join(','),
+    'accept-language': listFallbackLanguages(language).join(','),
   };
 
   return {

@@ -33,7 +33,7 @@ const DISTRICT_WORDING = createWordingPattern(
     'Kecamatan |Kabupaten |Huyện |Xã |Cercle de |Pachalik de |Caïdat de |อำเภอ',
   ],
   [
-    ' (?:Municipal Unit|(?:Municipal |Rural )?District|(?:Charter )?Township|County|Community|Regency|Rural Municipality|Regional|Shire(?: Council)?|Tehsil|Taluka?)',
+    ' (?:Municipal Unit|(?:Municipal |Rural )?District|(?:Charter )?Township|County|Parish|Community|Regency|Rural Municipality|Regional|Shire(?: Council)?|Tehsil|Taluka?)',
     ' (?:сельское|городское) поселение| сельсовет| район| округ| громада| Rural Settlement',
     ' vald| pagasts| seutukunta|区|區|县|縣',
   ],
@@ -42,15 +42,17 @@ const DISTRICT_WORDING = createWordingPattern(
 /** The legal form of a part of a city. */
 const AREA_WORDING = createWordingPattern(
   [
-    'KG |Katastralgemeinde |Ortsbezirk |Stadtbezirk |Gradska četvrt |Mjesni odbor |obvod ',
+    'KG |Katastralgemeinde |Ortsbezirk |Stadtbezirk |Gradska četvrt |Mjesni odbor |Četrtna skupnost |obvod |Mestská časť |Městská část ',
     'Quartier (?:du |de (?!la |l.))|London Borough of |Phường |ตำบล|แขวง',
   ],
   [
-    ' Sub-?district| Mahallesi| stadsdelsområde| distrikt| linnaosa',
+    ' Sub-?district| Ward| Mahallesi| stadsdelsområde| distrikt| linnaosa',
     '[ -]\\d+[ -]?ch[oō]me|[一二三四五六七八九十\\d]+丁目',
   ],
 );
 
+/** Distinguishes settlements with one name: "Halle (Saale)". */
+const QUALIFIER = / \([^)]*\)?$/;
 const NON_LATIN_LETTER = /[\u0370-\u1dff\u2d30-\u2d7f\u2e80-\ud7ff]/;
 /** In Greek, Cyrillic and Chinese, a district name is inflected or incomplete without its wording. */
 const INFLECTED_SCRIPT = /[\u0370-\u052f\u2e80-\ud7ff]/;
@@ -75,12 +77,15 @@ export function isAdministrativeAreaName(value: string): boolean {
 
 /** "Zagreb" for "Grad Zagreb". A county keeps its wording: Tulare County is not Tulare. */
 export function simplifyName(value: string): string {
-  return selectFirstName(value).replace(MUNICIPAL_WORDING, '').replace(AREA_WORDING, '');
+  return selectFirstName(value)
+    .replace(QUALIFIER, '')
+    .replace(MUNICIPAL_WORDING, '')
+    .replace(AREA_WORDING, '');
 }
 
 /** The settlement that a district is named after: "Birr" for "The Municipal District of Birr". */
 export function simplifyDistrictName(value: string): string {
   // Canadian electoral areas have a letter, and their name in parentheses.
-  const name = simplifyName(/\((.+)\)$/.exec(value)?.[1] ?? value);
+  const name = simplifyName(/Area [A-Z] \((.+)\)$/.exec(value)?.[1] ?? value);
   return INFLECTED_SCRIPT.test(name) ? name : name.replace(DISTRICT_WORDING, '').trim() || name;
 }

@@ -1,6 +1,7 @@
 import { isAdministrativeAreaName, simplifyName } from './nameWording';
 import { listValues, type NominatimResult } from './NominatimResult';
-import { selectLandscapeName } from './selectSpot';
+import { selectMetropolis } from './selectMetropolis';
+import { selectDestinationName } from './selectSpot';
 
 /** In order of how likely a traveller is to know the name. */
 const CITY_PART_KEYS = [
@@ -11,6 +12,8 @@ const CITY_PART_KEYS = [
   'borough',
   'district',
 ];
+/** In the United States, a `suburb` is as large as Manhattan. */
+const US_CITY_PART_KEYS = ['neighbourhood', 'quarter', ...CITY_PART_KEYS];
 const RURAL_KEYS = ['hamlet', 'village', 'locality'];
 
 /** "Paris 20e Arrondissement", "Ward 58", "Zone 2b". */
@@ -22,24 +25,30 @@ function rankAreaName(value: string): number {
   return isAdministrativeAreaName(value) ? 1 : 0;
 }
 
+/** "Stari grad" for "Beograd (Stari grad)". */
+function removeCityPrefix(value: string, city: string | null): string {
+  const prefix = `${city} (`;
+  return value.startsWith(prefix) && value.endsWith(')') ? value.slice(prefix.length, -1) : value;
+}
+
 /** The part of `city` that contains the result. A small settlement is its own area. */
 export function selectArea(result: NominatimResult, city: string | null): string | null {
   const { address } = result;
   const listOtherNames = (keys: string[]) =>
-    listValues(address, keys).filter((value) => simplifyName(value) !== city);
+    listValues(address, keys)
+      .map((value) => removeCityPrefix(value, city))
+      .filter((value) => simplifyName(value) !== city);
 
-  const [cityPart] = listOtherNames(CITY_PART_KEYS).sort(
-    (first, second) => rankAreaName(first) - rankAreaName(second),
+  const cityParts = listOtherNames(
+    address.country_code === 'us' ? US_CITY_PART_KEYS : CITY_PART_KEYS,
   );
-  // `town` and `city` remain only where the metropolis replaced them; elsewhere they enclose `city`.
-  const isSettlementCity = listValues(address, ['village', 'hamlet', 'town']).some(
-    (value) => simplifyName(value) === city,
-  );
-  const [settlement] = listOtherNames([
-    ...RURAL_KEYS,
-    ...(isSettlementCity ? [] : ['town', 'city']),
-  ]);
+  const bestRank = Math.min(...cityParts.map(rankAreaName));
+  const cityPart = cityParts.find((value) => rankAreaName(value) === bestRank);
+
+  // Inside a metropolis, `town` and `city` are its districts; elsewhere they enclose `city`.
+  const districtKeys = selectMetropolis(result) === null ? [] : ['town', 'city'];
+  const [settlement] = listOtherNames([...RURAL_KEYS, ...districtKeys]);
   const area =
-    cityPart ?? selectLandscapeName(result) ?? settlement ?? address.hamlet ?? address.village;
+    cityPart ?? selectDestinationName(result) ?? settlement ?? address.hamlet ?? address.village;
   return area ? simplifyName(area) : null;
 }

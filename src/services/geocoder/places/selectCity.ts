@@ -1,9 +1,9 @@
 import { isDistrictName, simplifyDistrictName, simplifyName } from './nameWording';
 import { type Address, listValues, type NominatimResult } from './NominatimResult';
 import { selectMetropolis } from './selectMetropolis';
-import { selectLandscapeName } from './selectSpot';
+import { selectDestinationName } from './selectSpot';
 
-const URBAN_KEYS = ['borough', 'city_district', 'suburb', 'quarter', 'neighbourhood'];
+const CITY_PART_KEYS = ['borough', 'city_district', 'suburb'];
 const REGION_KEYS = [
   'island',
   'county',
@@ -24,7 +24,9 @@ const UNINFORMATIVE_REGION = /^Unorgani[sz]ed |^Division No|Census Area$/;
  * is the real one. In a built-up area, a `village` is only a part of the city.
  */
 function getSettlementKeys(address: Address): string[] {
-  const isUrban = listValues(address, URBAN_KEYS).length > 0;
+  // Villages have neighbourhoods too, so those indicate a built-up area only beside a `city`.
+  const urbanKeys = address.city ? [...CITY_PART_KEYS, 'quarter', 'neighbourhood'] : CITY_PART_KEYS;
+  const isUrban = listValues(address, urbanKeys).length > 0;
   const isRegionSeat = address.city !== undefined && address.city === address.county;
   if (!isUrban && !isRegionSeat) return ['village', 'town', 'city'];
   // A British `city` above a `town` is a local government district.
@@ -46,10 +48,12 @@ function selectDistrict(address: Address): string | null {
 
   const { municipality } = address;
   if (municipality && !isDistrictName(municipality)) return simplifyName(municipality);
-  // With a borough or a city district, the county is the city. A suburb alone is a settlement.
-  const isCityCounty = listValues(address, ['borough', 'city_district']).length > 0;
-  const [settlement] = listValues(address, isCityCounty ? [] : ['hamlet', 'suburb']);
-  return settlement ? simplifyName(settlement) : null;
+  // Above a city's district, the county or state is the city. A plain suburb is a settlement.
+  const hasCityDistrict =
+    listValues(address, ['borough', 'city_district']).length > 0 ||
+    isDistrictName(address.suburb ?? '');
+  const settlement = address.hamlet ?? address.suburb;
+  return settlement && !hasCityDistrict ? simplifyName(settlement) : null;
 }
 
 function selectRegion(address: Address): string | null {
@@ -57,12 +61,12 @@ function selectRegion(address: Address): string | null {
   return region ? simplifyName(region) : null;
 }
 
-/** The name that a traveller gives as the destination: a settlement, else a landscape or a region. */
+/** The name that a traveller gives as the destination: a settlement, else a park or a region. */
 export function selectCity(result: NominatimResult): string | null {
   return (
     selectMetropolis(result) ??
     selectSettlement(result.address) ??
-    selectLandscapeName(result) ??
+    selectDestinationName(result) ??
     selectDistrict(result.address) ??
     selectRegion(result.address)
   );

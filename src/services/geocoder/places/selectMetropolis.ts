@@ -6,9 +6,13 @@ import { type Address, listValues, type NominatimResult } from './NominatimResul
  * the name in the response, which is in the user's language; the English name is the fallback.
  */
 const DIVIDED_METROPOLISES = [
-  { codes: ['JP-13'], name: 'Tokyo', pattern: /^T[oó][kq]u?[iy]o\b|^[東东]京都?$|^도쿄|^Токио/ },
-  { codes: ['CN-BJ'], name: 'Beijing', pattern: /^Beijing|^P[eé][kq]u?[ií][nm]|^北京市?$/ },
-  { codes: ['CN-SH'], name: 'Shanghai', pattern: /^Shangh?[aá][iï]|^上海市?$/ },
+  {
+    codes: ['JP-13'],
+    name: 'Tokyo',
+    pattern: /^T[oó][kq]u?[iy]o$|^[東东]京都?$|^도쿄도?$|^Токио$/,
+  },
+  { codes: ['CN-BJ'], name: 'Beijing', pattern: /^P[eé][kq]u?[ií](?:ng?|m)$|^北京市?$/ },
+  { codes: ['CN-SH'], name: 'Shanghai', pattern: /^Shangh?[aá][iï]$|^上海市?$/ },
   { codes: ['CN-TJ'], name: 'Tianjin', pattern: /^天津市?$/ },
   { codes: ['CN-CQ'], name: 'Chongqing', pattern: /^重[庆慶]市?$/ },
   { codes: ['CN-HK'], name: 'Hong Kong', pattern: /^Hongkong$|^香港$/ },
@@ -42,12 +46,14 @@ function listIsoCodes(address: Address): string[] {
   );
 }
 
-/** The places that enclose `address.city` and that only `display_name` lists. */
+/** The places that enclose the settlement and that only `display_name` lists. */
 function listOmittedParents({ address, displayParts }: NominatimResult): string[] {
-  const cityIndex = displayParts.lastIndexOf(address.city ?? '');
-  if (cityIndex === -1) return [];
+  const settlementIndex = displayParts.lastIndexOf(
+    address.city ?? address.town ?? address.suburb ?? '',
+  );
+  if (settlementIndex === -1) return [];
   const addressValues = Object.values(address);
-  return displayParts.slice(cityIndex + 1).filter((part) => !addressValues.includes(part));
+  return displayParts.slice(settlementIndex + 1).filter((part) => !addressValues.includes(part));
 }
 
 function selectDividedMetropolis(result: NominatimResult): string | null {
@@ -77,11 +83,11 @@ function selectDividedMetropolis(result: NominatimResult): string | null {
 function selectPrefectureCity(result: NominatimResult): string | null {
   const { address } = result;
   if (address.country_code !== 'cn' || !address.city) return null;
-  const [parent] = [
+  const city = [
+    address.city,
     ...listOmittedParents(result),
-    ...listValues(address, ['region', 'state_district']),
-  ];
-  const city = isDistrictName(address.city) ? parent : address.city;
+    ...listValues(address, ['county', 'region', 'state_district']),
+  ].find((name) => !isDistrictName(name) && !/^\d+$/.test(name));
   return city ? simplifyName(city).replace(/ City$/, '') : null;
 }
 

@@ -5,7 +5,8 @@ import { listValues, type NominatimResult } from './NominatimResult';
 type TagFilter = Partial<Record<string, RegExp>>;
 
 /** Features that are a destination of their own. */
-const LANDSCAPE_TAGS: TagFilter = {
+const DESTINATION_TAGS: TagFilter = {
+  aeroway: /^aerodrome$/,
   boundary: /^(national_park|protected_area)$/,
   leisure: /^nature_reserve$/,
   natural: /^(?!tree|shrub|stone)/,
@@ -17,7 +18,7 @@ const LANDSCAPE_TAGS: TagFilter = {
 /** Objects that travellers visit. The nearest object is as often a bench, a shop or a house. */
 const LANDMARK_TAGS: TagFilter = {
   aerialway: /^station$/,
-  aeroway: /^(aerodrome|terminal)$/,
+  aeroway: /^terminal$/,
   amenity:
     /^(arts_centre|bar|cafe|casino|ferry_terminal|fountain|library|marketplace|monastery|place_of_worship|planetarium|pub|public_bath|restaurant|theatre|townhall|university)$/,
   building:
@@ -47,33 +48,39 @@ function hasTag({ category, type }: NominatimResult, filter: TagFilter): boolean
   return filter[category]?.test(type) ?? false;
 }
 
-/** Unlike in a settlement's name, "/" and "-" without more context belong to the name. */
+/** A house number or a road number: "12b", "A 4", "GI-627". */
+const NUMBER_NAME = /^(?:[A-Z]{1,3}[ -]?)?\d[\d\s/-]*[a-zA-Z]?$/;
+
+/** Splits on fewer separators than `selectFirstName`, because a landmark's name can contain them. */
 function selectObjectName(name: string | null | undefined): string | null {
   const firstName = name?.split(/;| \/ /)[0]?.trim();
-  const isOnlyNumber = !firstName || /^[\d\s/-]+[a-z]?$/i.test(firstName);
-  return isOnlyNumber ? null : firstName;
+  return firstName && !NUMBER_NAME.test(firstName) ? firstName : null;
 }
 
-export function selectLandscapeName(result: NominatimResult): string | null {
-  return result.name && hasTag(result, LANDSCAPE_TAGS) ? selectFirstName(result.name) : null;
+function selectLandmarkName(result: NominatimResult): string | null {
+  if (hasTag(result, LANDMARK_TAGS)) return selectObjectName(result.name);
+  if (result.category !== '') return null;
+  return selectObjectName(listValues(result.address, LANDMARK_ADDRESS_KEYS)[0]);
+}
+
+/** The name of a park, an airport or a natural feature. */
+export function selectDestinationName(result: NominatimResult): string | null {
+  return result.name && hasTag(result, DESTINATION_TAGS) ? selectFirstName(result.name) : null;
 }
 
 /** The landmark at a reverse lookup's coordinates, else the street, and never a private address. */
 export function selectSpot(result: NominatimResult): string | null {
-  const { address, category, name } = result;
-  const [landmark] =
-    category === ''
-      ? listValues(address, LANDMARK_ADDRESS_KEYS)
-      : hasTag(result, LANDMARK_TAGS)
-        ? [name]
-        : [];
-  const street = hasTag(result, HOME_TAGS) ? null : (address.pedestrian ?? address.road);
-  return selectLandscapeName(result) ?? selectObjectName(landmark) ?? selectObjectName(street);
+  const { address } = result;
+  const isHome = hasTag(result, HOME_TAGS) || (!result.name && address.house_number !== undefined);
+  const street = isHome ? null : (address.pedestrian ?? address.road);
+  return selectDestinationName(result) ?? selectLandmarkName(result) ?? selectObjectName(street);
 }
 
 /** The name of whatever the user searched for. A house is named by its street. */
 export function selectSearchName(result: NominatimResult): string | null {
-  const { address, category, name } = result;
+  const { address, category, type } = result;
+  // Old responses have no `name`.
+  const name = result.name ?? address[type];
   const isSettlement = category === 'boundary' || category === 'place';
   if (name && isSettlement && !hasTag(result, HOME_TAGS)) return simplifyName(name);
   return selectObjectName(name) ?? selectObjectName(address.road);
