@@ -7,7 +7,7 @@ function unwrapLongitude(lon: number, previousLon: number): number {
 }
 
 /** Returns `geometry` itself when no longitude changes, which is the usual case. */
-function unwrapGeometry(geometry: Position[], startLon: number): Position[] {
+export function unwrapGeometry(geometry: Position[], startLon: number): Position[] {
   let previousLon = startLon;
   const isContinuous = geometry.every((position) => {
     const delta = position[0] - previousLon;

@@ -1,0 +1,99 @@
+import type { AlphaType, ColorType, SkSurface } from '@shopify/react-native-skia';
+
+import type { Schedule } from '@/flyover/buildSchedule';
+import { getFrameCount } from '@/flyover/buildTiming';
+import { VIDEO_PIXEL_RATIO } from '@/flyover/frameLayout';
+import { getFrameState } from '@/flyover/getFrameState';
+import type { FrameState } from '@/flyover/types';
+import type { FrameRate } from '@/types';
+
+import type { Services } from '../Services';
+import type { EncoderSession } from '../videoEncoder/VideoEncoder';
+import { rejectOnAbort } from './abort';
+import type { Scene } from './createScene';
+import { getVideoFormat } from './videoFormat';
+
+/** The loop reports progress and lets the UI handle touches this often. */
+const YIELD_INTERVAL_MS = 150;
+
+// Importing Skia's enums as values would load its native module, which Node lacks.
+const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
+const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
+
+export interface EncodeVideoOptions {
+  services: Pick<Services, 'graphics' | 'videoEncoder'>;
+  scene: Scene;
+  schedule: Schedule;
+  fps: FrameRate;
+  outputUri: string;
+  signal: AbortSignal;
+  /** During the call, `scene` can still draw `state`. */
+  onProgress: (progress: number, state: FrameState) => void;
+}
+
+function renderPixels(surface: SkSurface, scene: Scene, state: FrameState): Uint8Array {
+  const canvas = surface.getCanvas();
+  canvas.save();
+  canvas.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
+  scene.drawFrame(canvas, state);
+  canvas.restore();
+  surface.flush();
+  const pixels = canvas.readPixels(0, 0, {
+    width: surface.width(),
+    height: surface.height(),
+    colorType: COLOR_RGBA_8888,
+    alphaType: ALPHA_PREMULTIPLIED,
+  });
+  if (!pixels) throw new Error(`readPixels failed at timeSeconds ${state.timeSeconds}`);
+  return pixels as Uint8Array;
+}
+
+async function appendFrames(
+  session: EncoderSession,
+  surface: SkSurface,
+  { scene, schedule, fps, signal, onProgress }: EncodeVideoOptions,
+) {
+  const frameCount = getFrameCount(schedule, fps);
+  let previousAppend = Promise.resolve();
+  let lastYieldTime = 0;
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    const state = getFrameState(schedule, frameIndex / fps);
+    await rejectOnAbort(scene.loadFrame(state), signal);
+    const pixels = renderPixels(surface, scene, state);
+    const isYieldDue = Date.now() - lastYieldTime >= YIELD_INTERVAL_MS;
+    if (isYieldDue) onProgress(frameIndex / frameCount, state);
+
+    // The encoder works on this frame while the next one is drawn.
+    await rejectOnAbort(previousAppend, signal);
+    previousAppend = session.appendFrame(pixels);
+    // The next `await previousAppend` throws the error; until then it must not count as unhandled.
+    previousAppend.catch(() => {});
+
+    if (isYieldDue) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      lastYieldTime = Date.now();
+    }
+  }
+  await rejectOnAbort(previousAppend, signal);
+}
+
+/** Renders each frame from its index into `outputUri`. After a rejection no file is left. */
+export async function encodeVideo(options: EncodeVideoOptions): Promise<void> {
+  const { services, schedule, fps, outputUri, signal } = options;
+  const format = getVideoFormat(schedule.orientation, fps);
+  const surface = services.graphics.createFrameSurface(format);
+  const sessionPromise = services.videoEncoder.startSession(outputUri, format);
+  let session: EncoderSession | undefined;
+  try {
+    session = await rejectOnAbort(sessionPromise, signal);
+    await appendFrames(session, surface, options);
+    await rejectOnAbort(session.finish(), signal);
+  } catch (error) {
+    // A session that is still starting is cancelled as soon as it exists.
+    if (session) await session.cancel();
+    else sessionPromise.then((lateSession) => lateSession.cancel()).catch(() => {});
+    throw error;
+  } finally {
+    surface.dispose();
+  }
+}
