@@ -9,12 +9,17 @@ export type DeviceCall =
   | { method: 'hideLaunchScreen' | 'openSettings' }
   | { method: 'openUrl'; url: string };
 
+interface FakeDeviceOptions {
+  locale?: Locale;
+  onOpenUrl?: (url: string) => void;
+}
+
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
 const DEFAULT_LOCALE: Locale = { languageTag: 'en-GB', distanceUnit: 'km' };
 
 /** Failures and suspension apply to `openSettings` and `openUrl`. */
-export function createFakeDevice({ locale = DEFAULT_LOCALE } = {}) {
+export function createFakeDevice({ locale = DEFAULT_LOCALE, onOpenUrl }: FakeDeviceOptions = {}) {
   const { control, recordCallOrThrow } = createCallRecorder<DeviceCall, Error>();
   const state = {
     isOnline: createObservable(true),
@@ -31,7 +36,10 @@ export function createFakeDevice({ locale = DEFAULT_LOCALE } = {}) {
     playHaptic: (kind) => control.calls.push({ method: 'playHaptic', kind }),
     hideLaunchScreen: () => control.calls.push({ method: 'hideLaunchScreen' }),
     openSettings: () => recordCallOrThrow({ method: 'openSettings' }),
-    openUrl: (url) => recordCallOrThrow({ method: 'openUrl', url }),
+    async openUrl(url) {
+      await recordCallOrThrow({ method: 'openUrl', url });
+      onOpenUrl?.(url);
+    },
   };
   return { ...device, ...state, ...control };
 }

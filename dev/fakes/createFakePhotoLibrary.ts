@@ -102,7 +102,8 @@ export function createFakePhotoLibrary({
 
   async function pickFromAlbums(selectionLimit: number) {
     await recordCallOrThrow({ method: 'pickFromAlbums' });
-    return state.getValue().albumAssetUris.slice(0, selectionLimit).map(getReading);
+    const assetUris = state.getValue().albumAssetUris.slice(0, selectionLimit);
+    return { readings: assetUris.map(getReading), unreadableCount: 0 };
   }
 
   const photoLibrary: PhotoLibrary = {

@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const SAMPLE_PHOTO_DIRECTORY = path.join(__dirname, 'photos');

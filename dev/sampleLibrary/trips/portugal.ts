@@ -1,0 +1,107 @@
+import type { SampleStop } from '../sampleTrips';
+
+/** A walk across Lisbon, a drive to the Algarve and a flight to Madeira. */
+export const PORTUGAL: SampleStop[] = [
+  {
+    city: 'Lisbon',
+    area: 'Alfama',
+    spot: 'Portas do Sol',
+    lat: 38.712,
+    lon: -9.13,
+    arrivedAt: '2026-09-12T09:40+01:00',
+    photos: [
+      { scene: 'tram', light: 'day', shape: 'portrait' },
+      { scene: 'rooftops', light: 'morning', shape: 'landscape' },
+      { scene: 'tiles', light: 'day', shape: 'portrait', isUnlocated: true },
+    ],
+  },
+  {
+    city: 'Lisbon',
+    area: 'Estrela',
+    spot: 'Jardim da Estrela',
+    lat: 38.714,
+    lon: -9.16,
+    arrivedAt: '2026-09-12T13:10+01:00',
+    photos: [{ scene: 'oranges', light: 'day', shape: 'portrait' }],
+  },
+  {
+    city: 'Lisbon',
+    area: 'Alcântara',
+    spot: 'Santo Amaro',
+    lat: 38.702,
+    lon: -9.182,
+    arrivedAt: '2026-09-12T18:30+01:00',
+    photos: [
+      { scene: 'bridge', light: 'sunset', shape: 'landscape' },
+      { scene: 'sailboats', light: 'dusk', shape: 'portrait' },
+    ],
+  },
+  {
+    city: 'Sintra',
+    area: null,
+    spot: 'Pena Palace',
+    lat: 38.788,
+    lon: -9.391,
+    arrivedAt: '2026-09-13T10:20+01:00',
+    photos: [{ scene: 'palace', light: 'morning', shape: 'portrait' }],
+  },
+  {
+    city: 'Cabo da Roca',
+    area: null,
+    spot: 'Cabo da Roca',
+    lat: 38.781,
+    lon: -9.494,
+    arrivedAt: '2026-09-13T18:10+01:00',
+    photos: [
+      { scene: 'lighthouse', light: 'golden', shape: 'landscape' },
+      { scene: 'lighthouse', light: 'dusk', shape: 'portrait' },
+      { scene: 'camperVan', light: 'sunset', shape: 'landscape', isUnlocated: true },
+    ],
+  },
+  {
+    city: 'Lagos',
+    area: null,
+    spot: 'Ponta da Piedade',
+    lat: 37.095,
+    lon: -8.673,
+    arrivedAt: '2026-09-15T11:30+01:00',
+    photos: [
+      { scene: 'seaArch', light: 'day', shape: 'landscape' },
+      { scene: 'beach', light: 'day', shape: 'portrait' },
+      { scene: 'seaArch', light: 'sunset', shape: 'portrait' },
+    ],
+  },
+  {
+    city: 'Faro',
+    area: null,
+    spot: 'Faro Marina',
+    lat: 37.017,
+    lon: -7.935,
+    arrivedAt: '2026-09-17T08:15+01:00',
+    photos: [{ scene: 'palms', light: 'morning', shape: 'portrait' }],
+  },
+  {
+    city: 'Funchal',
+    area: null,
+    spot: 'Old Town',
+    lat: 32.65,
+    lon: -16.909,
+    arrivedAt: '2026-09-17T13:20+01:00',
+    photos: [
+      { scene: 'harbour', light: 'day', shape: 'landscape' },
+      { scene: 'palms', light: 'sunset', shape: 'landscape' },
+    ],
+  },
+  {
+    city: 'Pico Ruivo',
+    area: null,
+    spot: 'Pico Ruivo',
+    lat: 32.759,
+    lon: -16.943,
+    arrivedAt: '2026-09-18T07:50+01:00',
+    photos: [
+      { scene: 'peaks', light: 'golden', shape: 'panorama' },
+      { scene: 'waterfall', light: 'day', shape: 'portrait' },
+    ],
+  },
+];

@@ -1,0 +1,13 @@
+import type { AppOptions, OpenedApp } from '../../test/e2e/support/openApp';
+
+export interface ScenarioContext extends Omit<OpenedApp, 'close'> {
+  /** Writes `<name>.png` once images have loaded and transitions have ended. */
+  capture(name: string): Promise<void>;
+}
+
+/** One launch of the app. Each file in `scenarios/` exports `scenarios: Scenario[]`. */
+export interface Scenario {
+  name: string;
+  options?: AppOptions;
+  run(context: ScenarioContext): Promise<void>;
+}
