@@ -50,9 +50,10 @@ export function PreviewStage(props: PreviewStageProps) {
   );
 
   useLayoutEffect(() => {
-    painterRef.current = isFocused ? createOverlayPainter(services) : null;
+    const { endBuffering } = playback.getState();
+    painterRef.current = isFocused ? createOverlayPainter(services, endBuffering) : null;
     return painterRef.current?.dispose;
-  }, [services, isFocused]);
+  }, [services, playback, isFocused]);
 
   useLayoutEffect(() => {
     const painter = painterRef.current;

@@ -3,7 +3,7 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import type { FlyoverPlan, FrameState, Size } from '@/flyover/types';
 import type { OverlayRenderer } from '@/rendering/createOverlayRenderer';
 import { decodeImage } from '@/rendering/decodeImage';
-import { PHOTO_SIZE_PX } from '@/rendering/photoUsage';
+import { listFramePhotos, PHOTO_SIZE_PX } from '@/rendering/photoUsage';
 import { createImageCache } from '@/services/images/createImageCache';
 import { recordPicture } from '@/services/images/recordPicture';
 import type { Services } from '@/services/Services';
@@ -30,10 +30,11 @@ export interface OverlayPainter {
 }
 
 /** Draws the export's overlay as screen pictures, and loads its photos ahead of the frame. */
-export function createOverlayPainter({
-  graphics: { skia },
-  photoLibrary,
-}: Pick<Services, 'graphics' | 'photoLibrary'>): OverlayPainter {
+export function createOverlayPainter(
+  { graphics: { skia }, photoLibrary }: Pick<Services, 'graphics' | 'photoLibrary'>,
+  /** Called after each frame that had all of its photos. */
+  onCompleteFrame: () => void,
+): OverlayPainter {
   const recorder = skia.PictureRecorder();
   let current: { scene: OverlayScene; state: FrameState } | null = null;
 
@@ -56,6 +57,7 @@ export function createOverlayPainter({
       scene.renderer.drawOverlay(canvas, state, photos.getImage),
     );
     scene.showPicture(picture);
+    if (listFramePhotos(scene.plan, state).every(photos.getImage)) onCompleteFrame();
   }
 
   return {

@@ -11,6 +11,8 @@ export interface PlaybackState {
   isPlaying: boolean;
   /** Holds the clock while a finger is on the scrubber, without changing `isPlaying`. */
   isScrubbing: boolean;
+  /** Holds the clock from the start until `endBuffering`, while the first photos load. */
+  isBuffering: boolean;
   /** Restarts a video that has ended. */
   play(): void;
   pause(): void;
@@ -18,6 +20,7 @@ export interface PlaybackState {
   /** Applies at the next animation frame, so that a burst of seeks draws once. */
   seek(timeSeconds: number): void;
   setScrubbing(isScrubbing: boolean): void;
+  endBuffering(): void;
   setDuration(durationSeconds: number): void;
 }
 
@@ -37,8 +40,8 @@ export function createPlayback(initialDurationSeconds: number) {
     }
 
     function advanceClock(frameMs: number) {
-      const { timeSeconds, durationSeconds, isPlaying, isScrubbing } = get();
-      const isRunning = isPlaying && !isScrubbing;
+      const { timeSeconds, durationSeconds, isPlaying, isScrubbing, isBuffering } = get();
+      const isRunning = isPlaying && !isScrubbing && !isBuffering;
       const elapsedSeconds = isRunning ? (frameMs - (previousFrameMs ?? frameMs)) / 1000 : 0;
       const targetSeconds =
         seekSeconds ?? timeSeconds + Math.min(elapsedSeconds, MAX_FRAME_SECONDS);
@@ -60,6 +63,7 @@ export function createPlayback(initialDurationSeconds: number) {
       durationSeconds: initialDurationSeconds,
       isPlaying: false,
       isScrubbing: false,
+      isBuffering: true,
       play() {
         set({ isPlaying: true, timeSeconds: hasEnded(get()) ? 0 : get().timeSeconds });
         requestFrame();
@@ -75,6 +79,11 @@ export function createPlayback(initialDurationSeconds: number) {
       },
       setScrubbing(isScrubbing) {
         set({ isScrubbing });
+        requestFrame();
+      },
+      endBuffering() {
+        if (!get().isBuffering) return;
+        set({ isBuffering: false });
         requestFrame();
       },
       setDuration(durationSeconds) {

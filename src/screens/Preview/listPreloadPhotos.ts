@@ -8,9 +8,9 @@ export const PRELOAD_PHOTO_COUNT = 4;
 export function listPreloadPhotos(plan: FlyoverPlan, state: FrameState): string[] {
   const assetUris = new Set(listFramePhotos(plan, state));
   const maxCount = assetUris.size + PRELOAD_PHOTO_COUNT;
-  for (const segment of plan.segments.slice(state.segmentIndex)) {
-    if (segment.kind !== 'dwell') continue;
-    for (const assetUri of segment.assetUris) {
+  for (let segmentIndex = state.segmentIndex; segmentIndex < plan.segments.length; segmentIndex++) {
+    const timeSeconds = plan.segments[segmentIndex]!.endSeconds;
+    for (const assetUri of listFramePhotos(plan, { ...state, segmentIndex, timeSeconds })) {
       if (assetUris.size === maxCount) return [...assetUris];
       assetUris.add(assetUri);
     }

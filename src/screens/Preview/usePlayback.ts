@@ -5,6 +5,9 @@ import { useApp } from '@/stores/AppContext';
 
 import { createPlayback, type Playback } from './createPlayback';
 
+/** A photo that is slow or unreadable delays the start by no more than this. */
+const MAX_BUFFERING_MS = 1500;
+
 interface PlaybackOptions {
   durationSeconds: number;
   /** Playback starts when this becomes true. */
@@ -16,15 +19,20 @@ interface PlaybackOptions {
 export function usePlayback({ durationSeconds, isReady, isFocused }: PlaybackOptions): Playback {
   const { device } = useApp().services;
   const [playback] = useState(() => createPlayback(durationSeconds));
-  const { play, pause, setDuration } = playback.getState();
+  const { play, pause, endBuffering, setDuration } = playback.getState();
   const isPlaying = useStore(playback, (state) => state.isPlaying);
 
   useLayoutEffect(() => setDuration(durationSeconds), [setDuration, durationSeconds]);
 
   useEffect(() => {
-    if (isReady) play();
-    return pause;
-  }, [isReady, play, pause]);
+    if (!isReady) return;
+    play();
+    const timer = setTimeout(endBuffering, MAX_BUFFERING_MS);
+    return () => {
+      clearTimeout(timer);
+      pause();
+    };
+  }, [isReady, play, pause, endBuffering]);
 
   useEffect(() => {
     if (!isPlaying) return;

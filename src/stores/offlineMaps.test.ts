@@ -1,0 +1,88 @@
+import { buildSchedule } from '@/flyover/buildSchedule';
+import { planTiles } from '@/flyover/tiles';
+import { renderImage } from '@/rendering/renderImage';
+import type { Graphics } from '@/services/graphics/Graphics';
+
+import { createFakeMapProvider } from '../../dev/fakes/createFakeMapProvider';
+import { createFakeTileSource } from '../../dev/fakes/createFakeTileSource';
+import { buildDocument } from '../../test/builders';
+import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
+import { deleteOfflineMaps, saveOfflineMaps } from './offlineMaps';
+
+const DOCUMENT = buildDocument();
+const PROJECT_ID = DOCUMENT.project.id;
+
+let graphics: Graphics;
+beforeAll(async () => {
+  graphics = await createNodeGraphics();
+});
+
+function createServices() {
+  const bytes = renderImage(graphics.skia, { width: 1, height: 1 }, 1, () => {}).encodeToBytes();
+  return {
+    graphics,
+    mapProvider: createFakeMapProvider(() => null),
+    tileSource: createFakeTileSource({ drawTile: () => bytes }),
+  };
+}
+
+describe('saveOfflineMaps', () => {
+  it.each([
+    ['vertical', 30],
+    ['horizontal', 60],
+  ] as const)('retains the tiles of a %s export at %d fps', async (orientation, fps) => {
+    const services = createServices();
+
+    await saveOfflineMaps(services, DOCUMENT, jest.fn());
+
+    const expectedTiles = planTiles(buildSchedule(DOCUMENT.journey, orientation), fps);
+    const { tiles } = services.tileSource.retainedTiles.get(PROJECT_ID)!;
+    expect(tiles).toEqual(expect.arrayContaining(expectedTiles));
+  });
+
+  it('saves a pack for the live map and ends its progress at 1', async () => {
+    const services = createServices();
+    const onProgress = jest.fn();
+
+    expect(await saveOfflineMaps(services, DOCUMENT, onProgress)).toBe(true);
+    expect(services.mapProvider.offlinePacks.get(PROJECT_ID)?.theme).toBe('light');
+    expect(onProgress).toHaveBeenLastCalledWith(1);
+  });
+
+  it('keeps the saved maps when the tiles of a later attempt are missing', async () => {
+    const services = createServices();
+    await saveOfflineMaps(services, DOCUMENT, jest.fn());
+    services.tileSource.setFailure('offline');
+
+    const darkDocument = buildDocument(undefined, { mapTheme: 'dark' });
+
+    expect(await saveOfflineMaps(services, darkDocument, jest.fn())).toBe(false);
+    expect(services.tileSource.retainedTiles.get(PROJECT_ID)?.theme).toBe('light');
+  });
+
+  it('resolves to false when the pack fails', async () => {
+    const services = createServices();
+    services.mapProvider.setFailure(new Error('Tile pack limit exceeded'));
+
+    expect(await saveOfflineMaps(services, DOCUMENT, jest.fn())).toBe(false);
+  });
+});
+
+describe('deleteOfflineMaps', () => {
+  it('removes the pack and releases the tiles', async () => {
+    const services = createServices();
+    await saveOfflineMaps(services, DOCUMENT, jest.fn());
+
+    await deleteOfflineMaps(services, PROJECT_ID);
+
+    expect(services.mapProvider.offlinePacks.size).toBe(0);
+    expect(services.tileSource.retainedTiles.size).toBe(0);
+  });
+
+  it('resolves when the map service fails', async () => {
+    const services = createServices();
+    services.mapProvider.setFailure(new Error('Tile store is unavailable'));
+
+    await expect(deleteOfflineMaps(services, PROJECT_ID)).resolves.toBeUndefined();
+  });
+});
