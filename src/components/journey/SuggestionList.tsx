@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@/formatting/text';
+import { applySuggestion } from '@/journey/suggestions/applySuggestion';
+import { describeSuggestion } from '@/journey/suggestions/describeSuggestion';
+import { findSuggestions } from '@/journey/suggestions/findSuggestions';
+import { useJourneyEditor } from '@/stores/hooks/useJourneyEditor';
+import { useProjectDocument } from '@/stores/hooks/useProjectDocument';
+import { spacing } from '@/styles/tokens';
+
+import { Button } from '../Button';
+import { SuggestionCard } from './SuggestionCard';
+
+interface SuggestionListProps {
+  projectId: string;
+  /** How many suggestions show until the user asks for the rest. */
+  previewCount?: number;
+}
+
+/** Renders nothing when there is nothing to suggest. */
+export function SuggestionList({ projectId, previewCount = 2 }: SuggestionListProps) {
+  const { journey } = useProjectDocument(projectId);
+  const { applyEdit } = useJourneyEditor(projectId);
+  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allSuggestions = useMemo(() => findSuggestions(journey), [journey]);
+  const suggestions = allSuggestions.filter(({ id }) => !dismissedIds.includes(id));
+  if (suggestions.length === 0) return null;
+
+  const hiddenCount = suggestions.length - previewCount;
+  return (
+    <View style={styles.list}>
+      {(isExpanded ? suggestions : suggestions.slice(0, previewCount)).map((suggestion) => {
+        const { message, actionLabel, doneMessage } = describeSuggestion(journey, suggestion);
+        return (
+          <SuggestionCard
+            key={suggestion.id}
+            message={message}
+            actionLabel={actionLabel}
+            onAccept={() =>
+              applyEdit(
+                (current, context) => applySuggestion(current, suggestion, context),
+                doneMessage,
+              )
+            }
+            onDismiss={() => setDismissedIds([...dismissedIds, suggestion.id])}
+          />
+        );
+      })}
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          size="compact"
+          label={isExpanded ? 'Show fewer' : `Show ${formatCount(hiddenCount, 'more suggestion')}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/Notice';
+import { formatCount } from '@/formatting/text';
+import { useApp } from '@/stores/AppContext';
+
+import { useTimeline } from './TimelineContext';
+import { useJourneySelector } from './useJourneySelector';
+
+/** Warns when the reel's photos cannot be shown: access is off, or some have left the library. */
+export function PhotoNotices() {
+  const { services, libraryStore } = useApp();
+  const { actions } = useTimeline();
+  const { permission, requestPermission } = useStore(libraryStore);
+  const { photoCount, missingCount } = useJourneySelector(({ photos }) => ({
+    photoCount: photos.length,
+    missingCount: photos.filter((photo) => photo.isMissing).length,
+  }));
+
+  if (photoCount > 0 && permission?.access === 'none') {
+    return (
+      <Notice
+        tone="warning"
+        icon="image-lock-outline"
+        message="Photo access is off, so your photos can’t be shown here or in the video."
+        action={
+          permission.canAskAgain
+            ? { label: 'Allow access', onPress: requestPermission }
+            : { label: 'Open Settings', onPress: () => services.device.openSettings() }
+        }
+      />
+    );
+  }
+  if (missingCount === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="image-off-outline"
+      message={`${formatCount(missingCount, 'photo')} ${missingCount === 1 ? 'is' : 'are'} missing and won’t play.`}
+      action={{ label: 'Review', onPress: () => actions.showSheet({ kind: 'missingPhotos' }) }}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { VehiclePicker } from '@/components/VehiclePicker';
+import { retryLegRoute, setLegDrawMode, setLegVehicle } from '@/journey/edits/legEdits';
+import { canFollowRoads } from '@/journey/legs/vehicleRules';
+import { useApp } from '@/stores/AppContext';
+import { describeSaveError } from '@/stores/describeSaveError';
+import { useJourneyEditor } from '@/stores/hooks/useJourneyEditor';
+import { useProjectDocument } from '@/stores/hooks/useProjectDocument';
+import { colors } from '@/styles/colors';
+import { spacing } from '@/styles/tokens';
+import type { DrawMode } from '@/types';
+
+import { ROAD_DISABLED_MESSAGES, ROUTE_FAILURE_MESSAGES } from './legMessages';
+import type { ProjectSheetProps } from './ProjectSheetProps';
+
+export function LegSheet({ projectId, legId, onClose }: ProjectSheetProps & { legId: string }) {
+  const { formatter, projectStore, snackbarStore } = useApp();
+  const { legs, stops } = useProjectDocument(projectId).journey;
+  const { applyEdit } = useJourneyEditor(projectId);
+  const legIndex = legs.findIndex((leg) => leg.id === legId);
+  const leg = legs[legIndex];
+  if (!leg) return null;
+
+  const fromName = stops[legIndex]!.placeName;
+  const toName = stops[legIndex + 1]!.placeName;
+
+  /** A retry is not an edit, so it adds no undo step. */
+  function retryRoute() {
+    projectStore
+      .getState()
+      .syncJourney(projectId, (journey) => retryLegRoute(journey, legId))
+      .catch((error) => snackbarStore.getState().showMessage(describeSaveError(error)));
+  }
+
+  return (
+    <Sheet onClose={onClose}>
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          aria-label={`${fromName} to ${toName}`}
+          variant="label"
+          color="textTertiary"
+        >
+          {fromName} → {toName}
+        </Text>
+        <View style={styles.distance}>
+          <Text variant="title">{formatter.formatDistance(leg.distanceM)}</Text>
+          {leg.routeStatus === 'pending' && (
+            <View style={styles.pending}>
+              <ActivityIndicator aria-hidden color={colors.accent} />
+              <Text variant="caption" color="textSecondary">
+                Finding the road…
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      {leg.routeStatus === 'fallback' && leg.routeFailure && (
+        <Notice
+          tone="warning"
+          message={ROUTE_FAILURE_MESSAGES[leg.routeFailure]}
+          action={{ label: 'Retry', onPress: retryRoute }}
+        />
+      )}
+      <VehiclePicker
+        value={leg.vehicle}
+        onChange={(vehicle) => applyEdit((journey) => setLegVehicle(journey, legId, vehicle))}
+      />
+      <Section title="Draw the route">
+        <SegmentedControl<DrawMode>
+          label="Draw the route"
+          options={[
+            {
+              value: 'road',
+              label: 'Along roads',
+              icon: 'road-variant',
+              disabled: !canFollowRoads(leg.vehicle),
+            },
+            { value: 'straight', label: 'Straight', icon: 'vector-line' },
+          ]}
+          value={leg.drawMode}
+          onChange={(drawMode) => applyEdit((journey) => setLegDrawMode(journey, legId, drawMode))}
+        />
+        {!canFollowRoads(leg.vehicle) && (
+          <Text variant="caption" color="textSecondary" style={styles.reason}>
+            {ROAD_DISABLED_MESSAGES[leg.vehicle]}
+          </Text>
+        )}
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xs },
+  distance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  pending: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  reason: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,4 @@
+export interface ProjectSheetProps {
+  projectId: string;
+  onClose: () => void;
+}
