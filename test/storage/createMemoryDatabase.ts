@@ -1,6 +1,4 @@
-import type { Database } from 'sql.js';
-// The WebAssembly build cannot load under the jest-expo preset.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import initSqlJs from 'sql.js';
 
 import type { SqlDatabase, SqlValue } from '@/services/storage/SqlDatabase';
 
@@ -9,10 +7,10 @@ export interface MemoryDatabase extends SqlDatabase {
   exportFile(): Uint8Array;
 }
 
-/** sql.js behind expo-sqlite's interface, optionally opened on the bytes of a database file. */
-export async function createMemoryDatabase(file?: Uint8Array): Promise<MemoryDatabase> {
+/** sql.js behind expo-sqlite's interface. */
+export async function createMemoryDatabase(): Promise<MemoryDatabase> {
   const sqlJs = await initSqlJs();
-  const database: Database = new sqlJs.Database(file);
+  const database = new sqlJs.Database();
 
   return {
     async execAsync(source) {

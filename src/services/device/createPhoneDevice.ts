@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { lockAsync, lockPlatformAsync, OrientationLock } from 'expo-screen-orientation';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking, Platform } from 'react-native';
@@ -23,7 +23,12 @@ const HAPTICS = {
 function getLocale(): Locale {
   const [{ languageTag, measurementSystem }] = getLocales();
   const usesMiles = measurementSystem === 'us' || measurementSystem === 'uk';
-  return { languageTag, distanceUnit: usesMiles ? 'mi' : 'km' };
+  const [{ firstWeekday }] = getCalendars();
+  return {
+    languageTag,
+    distanceUnit: usesMiles ? 'mi' : 'km',
+    firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+  };
 }
 
 function lockOrientation(isRotationAllowed: boolean): Promise<void> {

@@ -16,8 +16,6 @@ export interface LibraryAsset {
 export interface AssetQuery {
   offset: number;
   limit: number;
-  /** Inclusive bounds on `creationTime`. */
-  createdBetween?: { from: number; to: number };
 }
 
 export interface PickedAssets {

@@ -11,21 +11,12 @@ function toAssetUri(id: string): string {
   return id.replace('content://media/external_primary/', 'content://media/external/');
 }
 
-export async function listAssets({
-  offset,
-  limit,
-  createdBetween,
-}: AssetQuery): Promise<LibraryAsset[]> {
+export async function listAssets({ offset, limit }: AssetQuery): Promise<LibraryAsset[]> {
   const query = new Query()
     .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
     .orderBy({ key: AssetField.CREATION_TIME, ascending: false })
     .limit(limit)
     .offset(offset);
-  if (createdBetween) {
-    // The native functions take integers.
-    query.gte(AssetField.CREATION_TIME, Math.ceil(createdBetween.from));
-    query.lte(AssetField.CREATION_TIME, Math.floor(createdBetween.to));
-  }
   const rows = await query.exeForMetadata();
   return rows.map((row) => ({ assetUri: toAssetUri(row.id), creationTime: row.creationTime }));
 }

@@ -6,9 +6,12 @@ export interface ProjectRepository {
   loadDocument(projectId: string): Promise<ProjectDocument | null>;
   /**
    * Saves in one transaction, writing only the rows whose objects differ from those of `previous`,
-   * the document as it was last loaded or saved.
+   * the document as it was last loaded or saved. Rejects if that project has since been deleted.
    */
-  saveDocument(document: ProjectDocument, previous: ProjectDocument | null): Promise<void>;
+  saveDocument(
+    document: ProjectDocument,
+    previous: ProjectDocument | null,
+  ): Promise<ProjectSummary>;
   deleteProject(projectId: string): Promise<void>;
 }
 

@@ -10,9 +10,6 @@ export function createProjectRepository(
   enqueueTask: EnqueueTask,
   onProjectDeleted: () => Promise<void>,
 ): ProjectRepository {
-  const enqueueTransaction = (task: () => Promise<void>) =>
-    enqueueTask(() => database.withTransactionAsync(task));
-
   return {
     async listSummaries() {
       const rows = await enqueueTask(() =>
@@ -27,12 +24,14 @@ export function createProjectRepository(
     loadDocument: (projectId) => enqueueTask(() => readDocument(database, projectId)),
 
     saveDocument: (document, previous) =>
-      enqueueTransaction(() => writeDocument(database, document, previous)),
+      enqueueTask(() => writeDocument(database, document, previous)),
 
     deleteProject: (projectId) =>
-      enqueueTransaction(async () => {
-        await database.runAsync('DELETE FROM projects WHERE id = ?', [projectId]);
-        await onProjectDeleted();
-      }),
+      enqueueTask(() =>
+        database.withTransactionAsync(async () => {
+          await database.runAsync('DELETE FROM projects WHERE id = ?', [projectId]);
+          await onProjectDeleted();
+        }),
+      ),
   };
 }

@@ -1,7 +1,7 @@
-import type { ProjectDocument } from '@/types';
+import type { ProjectDocument, ProjectSummary } from '@/types';
 
 import { toLegRow, toPhotoRow, toStopRow } from './journeyRows';
-import { toProjectRow } from './projectRow';
+import { toProjectRow, toProjectSummary } from './projectRow';
 import type { SqlDatabase } from './SqlDatabase';
 import { formatPlaceholders, upsertRows } from './statements';
 
@@ -13,22 +13,12 @@ function listChangedItems<Item>(items: Item[], previousItems: Item[] = []): Item
   return items.filter((item) => !savedItems.has(item));
 }
 
-/** Call it inside a transaction. */
-export async function writeDocument(
+async function writeJourney(
   database: SqlDatabase,
-  document: ProjectDocument,
+  { project, journey }: ProjectDocument,
   previous: ProjectDocument | null,
 ) {
-  const { journey } = document;
-  const projectId = document.project.id;
-
-  if (previous) {
-    // A late save must not bring back part of a deleted project.
-    const rows = await database.getAllAsync('SELECT id FROM projects WHERE id = ?', [projectId]);
-    if (rows.length === 0) throw new Error(`projectId ${projectId} does not exist`);
-  }
-  await upsertRows(database, 'projects', [toProjectRow(document)]);
-
+  const projectId = project.id;
   const changedRows = {
     stops: listChangedItems(journey.stops, previous?.journey.stops).map((stop) =>
       toStopRow(projectId, stop),
@@ -52,4 +42,24 @@ export async function writeDocument(
     );
     await upsertRows(database, table, changedRows[table]);
   }
+}
+
+export async function writeDocument(
+  database: SqlDatabase,
+  document: ProjectDocument,
+  previous: ProjectDocument | null,
+): Promise<ProjectSummary> {
+  const projectRow = toProjectRow(document);
+  if (previous) {
+    // A late save must not bring back part of a deleted project.
+    const rows = await database.getAllAsync('SELECT id FROM projects WHERE id = ?', [
+      projectRow.id,
+    ]);
+    if (rows.length === 0) throw new Error(`projectId ${projectRow.id} does not exist`);
+  }
+  await database.withTransactionAsync(async () => {
+    await upsertRows(database, 'projects', [projectRow]);
+    await writeJourney(database, document, previous);
+  });
+  return toProjectSummary(projectRow);
 }
