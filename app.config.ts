@@ -54,6 +54,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The interface is in English, so it is not mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-media-library',
       {
