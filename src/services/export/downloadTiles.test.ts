@@ -1,0 +1,49 @@
+import { createFakeTileSource } from '../../../dev/fakes/createFakeTileSource';
+import { encodeSolidImage } from '../../../test/createExportFixture';
+import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
+import { downloadTiles } from './downloadTiles';
+
+const TILES = Array.from({ length: 40 }, (_, x) => ({ z: 8, x, y: 0 }));
+const LAST_TILE_KEY = 'light/8/39/0';
+const CORRUPT_BYTES = new Uint8Array([1, 2, 3]);
+
+const graphicsPromise = createNodeGraphics();
+
+async function createOptions() {
+  const graphics = await graphicsPromise;
+  const imageBytes = encodeSolidImage(graphics, 8);
+  const tileSource = createFakeTileSource({ drawTile: () => imageBytes });
+  return { skia: graphics.skia, tileSource, theme: 'light' as const, tiles: TILES, imageBytes };
+}
+
+it('reports progress up to 1', async () => {
+  const onProgress = jest.fn();
+
+  await downloadTiles({ ...(await createOptions()), tiles: TILES.slice(0, 2), onProgress });
+
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+});
+
+it('downloads a corrupt cached tile again', async () => {
+  const options = await createOptions();
+  options.tileSource.cachedTiles.set(LAST_TILE_KEY, CORRUPT_BYTES);
+
+  expect(await downloadTiles(options)).toEqual([]);
+  expect(options.tileSource.cachedTiles.get(LAST_TILE_KEY)).toBe(options.imageBytes);
+});
+
+it('counts a download that is not an image as missing', async () => {
+  const tileSource = createFakeTileSource({ drawTile: () => CORRUPT_BYTES });
+
+  expect(await downloadTiles({ ...(await createOptions()), tileSource })).toHaveLength(40);
+  expect(tileSource.cachedTiles.size).toBe(0);
+});
+
+it('uses only the cache after a run of failures', async () => {
+  const options = await createOptions();
+  options.tileSource.cachedTiles.set(LAST_TILE_KEY, options.imageBytes);
+  options.tileSource.setFailure('timeout');
+
+  expect(await downloadTiles(options)).toHaveLength(39);
+  expect(options.tileSource.calls.length).toBeLessThan(20);
+});

@@ -1,0 +1,153 @@
+import { applyNameResult, listNameRequests } from '@/journey/edits/lookups';
+import type { Graphics } from '@/services/graphics/Graphics';
+
+import { buildDocument, LISBON, PORTO } from '../../test/builders';
+import { createExportFixture } from '../../test/createExportFixture';
+import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
+
+let graphics: Graphics;
+
+beforeAll(async () => {
+  graphics = await createNodeGraphics();
+});
+
+describe('pending names', () => {
+  const createPendingFixture = () =>
+    createExportFixture(graphics, buildDocument([LISBON, { ...PORTO, nameSource: 'pending' }]));
+
+  async function startWaiting() {
+    const fixture = await createPendingFixture();
+    const lookupStep = fixture.waitForStep('lookups');
+    const completion = fixture.startExport();
+    expect(await lookupStep).toMatchObject({ remainingCount: 1 });
+    return { ...fixture, completion };
+  }
+
+  it('are awaited, and the video uses them', async () => {
+    const { projectStore, store, completion } = await startWaiting();
+    const place = { placeName: 'Porto', city: 'Porto', area: null };
+
+    await projectStore
+      .getState()
+      .syncJourney('project-1', (journey) =>
+        applyNameResult(journey, listNameRequests(journey)[0]!, place),
+      );
+    await completion;
+
+    expect(store.getState().job?.outputUri).toContain('Porto');
+  });
+
+  it('can be skipped', async () => {
+    const { store, completion } = await startWaiting();
+
+    store.getState().skipLookups();
+    await completion;
+
+    expect(store.getState().job?.status).toBe('done');
+  });
+
+  it('do not delay a cancellation', async () => {
+    const { store, completion } = await startWaiting();
+
+    store.getState().cancelExport();
+    await completion;
+
+    expect(store.getState().job?.status).toBe('cancelled');
+  });
+
+  it('are not awaited offline', async () => {
+    const { device, store, startExport } = await createPendingFixture();
+    device.isOnline.setValue(false);
+
+    await startExport();
+
+    expect(store.getState().job?.status).toBe('done');
+  });
+});
+
+describe('photos', () => {
+  const createPhotoFixture = () =>
+    createExportFixture(graphics, buildDocument([{ ...LISBON, photoCount: 6 }, PORTO]));
+  const listLoadedAssetUris = ({ calls }: { calls: object[] }) =>
+    calls.flatMap((call) => ('assetUri' in call ? [call.assetUri] : []));
+
+  it('are converted only when they play', async () => {
+    const { photoLibrary, startExport } = await createPhotoFixture();
+
+    await startExport();
+
+    expect(listLoadedAssetUris(photoLibrary)).toEqual(
+      ['0-0', '0-1', '0-2', '0-3', '1-0'].map((id) => `asset://photo-${id}`),
+    );
+  });
+
+  it('that were deleted are listed, and the next photo plays instead', async () => {
+    const { photoLibrary, store, startExport } = await createPhotoFixture();
+    photoLibrary.deleteAssets(['asset://photo-0-1']);
+
+    await startExport();
+
+    expect(store.getState().result?.omissions.omittedPhotos).toEqual([
+      { assetUri: 'asset://photo-0-1', reason: 'deleted' },
+    ]);
+    expect(listLoadedAssetUris(photoLibrary)).toContain('asset://photo-0-4');
+  });
+
+  it('that cannot be loaded are reported before rendering', async () => {
+    const { photoLibrary, startExport, waitForStep } = await createExportFixture(graphics);
+    photoLibrary.setFailure(new Error('The original is in the cloud'));
+
+    void startExport();
+
+    expect(await waitForStep('warning')).toMatchObject({
+      omissions: { omittedPhotos: [{ reason: 'unavailable' }, { reason: 'unavailable' }] },
+    });
+  });
+});
+
+describe('missing tiles', () => {
+  async function startWithoutTiles() {
+    const fixture = await createExportFixture(graphics);
+    fixture.tileSource.setFailure('offline');
+    const completion = fixture.startExport();
+    await fixture.waitForStep('warning');
+    return { ...fixture, completion };
+  }
+
+  it('raise a warning before the encoder starts', async () => {
+    const { videoEncoder, store } = await startWithoutTiles();
+
+    expect(store.getState().job?.status).toBe('queued');
+    expect(videoEncoder.calls).toEqual([]);
+  });
+
+  it('are downloaded on another attempt', async () => {
+    const { tileSource, store, completion } = await startWithoutTiles();
+    tileSource.setFailure(null);
+
+    store.getState().answerWarning('retry');
+    await completion;
+
+    expect(store.getState().result?.omissions.missingTileCount).toBe(0);
+  });
+
+  it('can be accepted', async () => {
+    const { store, completion } = await startWithoutTiles();
+
+    store.getState().answerWarning('continue');
+    await completion;
+
+    expect(store.getState().job?.status).toBe('done');
+  });
+
+  it('let the user leave the app to get online', async () => {
+    const { device, store, completion } = await startWithoutTiles();
+
+    device.isForeground.setValue(false);
+    device.isForeground.setValue(true);
+    store.getState().answerWarning('continue');
+    await completion;
+
+    expect(store.getState().job?.status).toBe('done');
+  });
+});

@@ -1,0 +1,207 @@
+import type { Graphics } from '@/services/graphics/Graphics';
+
+import { createExportFixture } from '../../test/createExportFixture';
+import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
+import { createExportStore } from './exportStore';
+
+type Fixture = Awaited<ReturnType<typeof createExportFixture>>;
+
+let graphics: Graphics;
+let fixture: Fixture;
+
+beforeAll(async () => {
+  graphics = await createNodeGraphics();
+});
+
+beforeEach(async () => {
+  fixture = await createExportFixture(graphics);
+});
+
+/** Starts a job and resolves once it has rendered a frame. */
+async function startRendering() {
+  const completion = fixture.startExport();
+  await fixture.waitForStep('frames');
+  await new Promise<void>((resolve) => fixture.store.getState().subscribeToFrames(() => resolve()));
+  return { completion };
+}
+
+async function expectEndWithoutFile(expectedJob: object) {
+  expect(fixture.store.getState().job).toMatchObject({ ...expectedJob, outputUri: null });
+  expect(await fixture.storage.exportJobs.listJobs()).toMatchObject([expectedJob]);
+  expect(fixture.exportFiles.files.size).toBe(0);
+  expect(fixture.device.isKeptAwake.getValue()).toBe(false);
+}
+
+describe('a job that succeeds', () => {
+  it.each([
+    ['vertical', 30, 1080, 1920],
+    ['horizontal', 60, 1920, 1080],
+  ] as const)('encodes every %s frame at %i fps', async (orientation, fps, width, height) => {
+    await fixture.startExport({ orientation, fps });
+
+    const { durationSeconds } = fixture.store.getState().result!;
+    expect(fixture.videoEncoder.sessions).toMatchObject([
+      {
+        status: 'finished',
+        format: { width, height, fps },
+        frameCount: Math.round(durationSeconds * fps),
+      },
+    ]);
+  });
+
+  it('goes from queued through rendering to done', async () => {
+    const statuses = new Set<string | undefined>();
+    fixture.store.subscribe(({ job }) => statuses.add(job?.status));
+
+    await fixture.startExport();
+
+    expect([...statuses]).toEqual(['queued', 'rendering', 'done']);
+  });
+
+  it('keeps the screen awake only while it runs', async () => {
+    const completion = fixture.startExport();
+    expect(fixture.device.isKeptAwake.getValue()).toBe(true);
+
+    await completion;
+    expect(fixture.device.isKeptAwake.getValue()).toBe(false);
+  });
+
+  it('saves its orientation in the project', async () => {
+    await fixture.startExport({ orientation: 'horizontal' });
+
+    const document = await fixture.storage.projects.loadDocument('project-1');
+    expect(document?.project.lastExportOrientation).toBe('horizontal');
+  });
+
+  it('starts once on a double tap', async () => {
+    await Promise.all([fixture.startExport(), fixture.startExport()]);
+
+    expect(fixture.videoEncoder.sessions).toHaveLength(1);
+  });
+
+  it('replaces the row and the video of the job before it', async () => {
+    await fixture.startExport();
+    await fixture.projectStore.getState().renameProject('project-1', 'Second');
+    await fixture.startExport();
+
+    expect([...fixture.exportFiles.files.keys()]).toEqual(['memory://exports/Second.mp4']);
+    expect(await fixture.storage.exportJobs.listJobs()).toMatchObject([{ id: 'job-2' }]);
+  });
+
+  it('finishes when its row cannot be saved', async () => {
+    jest.spyOn(fixture.storage.exportJobs, 'saveJob').mockRejectedValue(new Error('disk I/O'));
+
+    await fixture.startExport();
+
+    expect(fixture.store.getState().job?.status).toBe('done');
+  });
+});
+
+describe('cancelling', () => {
+  it('ends a rendering job without a file', async () => {
+    const { completion } = await startRendering();
+
+    fixture.store.getState().cancelExport();
+    await completion;
+
+    await expectEndWithoutFile({ status: 'cancelled', error: null });
+    expect(fixture.videoEncoder.sessions[0]?.status).toBe('cancelled');
+  });
+
+  it.each(['photoLibrary', 'tileSource', 'videoEncoder'] as const)(
+    'ends a job whose %s hangs',
+    async (serviceName) => {
+      const service = fixture[serviceName];
+      service.suspendCalls();
+      const completion = fixture.startExport();
+      while (service.calls.length === 0) await new Promise((resolve) => setTimeout(resolve));
+
+      fixture.store.getState().cancelExport();
+      await completion;
+      service.resumeCalls();
+      await new Promise((resolve) => setTimeout(resolve));
+
+      await expectEndWithoutFile({ status: 'cancelled' });
+      expect(fixture.store.getState().step).toBeNull();
+    },
+  );
+
+  it('forgets a running job that is dismissed', async () => {
+    const { completion } = await startRendering();
+
+    fixture.store.getState().dismissJob();
+    await completion;
+
+    expect(fixture.store.getState().job).toBeNull();
+    expect(fixture.exportFiles.files.size).toBe(0);
+  });
+});
+
+describe('a fault while rendering', () => {
+  const failReadback = () =>
+    jest
+      .spyOn(Object.getPrototypeOf(graphics.skia.Surface.Make(1, 1)!.getCanvas()), 'readPixels')
+      .mockReturnValueOnce(null);
+
+  it.each<[string, string, () => void]>([
+    ['the background', 'interrupted', () => fixture.device.isForeground.setValue(false)],
+    ['full storage', 'storageFull', () => fixture.exportFiles.isStorageFull.setValue(true)],
+    ['an encoder timeout', 'encoderFailed', () => fixture.videoEncoder.setFailure('timeout')],
+    ['a failed readback', 'renderFailed', failReadback],
+  ])('such as %s fails the job as %s', async (_, error, injectFault) => {
+    const { completion } = await startRendering();
+
+    injectFault();
+    await completion;
+
+    await expectEndWithoutFile({ status: 'failed', error });
+  });
+
+  it('does not affect the next job', async () => {
+    fixture.videoEncoder.setFailure('failed');
+    await fixture.startExport();
+    fixture.videoEncoder.setFailure(null);
+
+    await fixture.startExport();
+
+    expect(fixture.store.getState().job).toMatchObject({ status: 'done', error: null });
+  });
+});
+
+it('fails before it loads anything when storage is short', async () => {
+  fixture.exportFiles.isStorageFull.setValue(true);
+
+  await fixture.startExport();
+
+  await expectEndWithoutFile({ status: 'failed', error: 'storageFull' });
+  expect(fixture.photoLibrary.calls).toEqual([]);
+});
+
+describe('recoverJobs', () => {
+  async function relaunchStore() {
+    const store = createExportStore(fixture);
+    await store.getState().recoverJobs();
+    return store.getState();
+  }
+
+  it('fails the job of a killed app and deletes its file', async () => {
+    await startRendering();
+    fixture.videoEncoder.suspendCalls();
+
+    const { job } = await relaunchStore();
+
+    expect(job).toMatchObject({ status: 'failed', error: 'interrupted' });
+    expect(await fixture.storage.exportJobs.listJobs()).toEqual([job]);
+    expect(fixture.exportFiles.files.size).toBe(0);
+  });
+
+  it('deletes the row and the video of a finished job', async () => {
+    await fixture.startExport();
+
+    const { job } = await relaunchStore();
+
+    expect(job).toBeNull();
+    expect(await fixture.storage.exportJobs.listJobs()).toEqual([]);
+    expect(fixture.exportFiles.files.size).toBe(0);
+  });
+});
