@@ -12,8 +12,6 @@ const PROJECT_DIRECTORY = path.dirname(__dirname);
 const POLL_INTERVAL_MS = 250;
 
 const EXPO_ENVIRONMENT = {
-  // One bundle: the entry's `import()` only defers evaluation until CanvasKit has loaded.
-  EXPO_NO_METRO_LAZY: '1',
   // Expo CLI otherwise contacts Expo's servers, downloads a debugger and rewrites tsconfig.json.
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

@@ -3,8 +3,8 @@ import type { Point, TileId } from '@/flyover/types';
 
 import type { WorldLine } from './loadMapLayers';
 
-/** Geometry this close to a tile can reach it with a stroke. In points. */
-const MARGIN = 48;
+/** The path is exact this far around the tile, which covers strokes and labels. In points. */
+const MARGIN = 128;
 const MIN_STEP = 0.6;
 /** About 2 km, in world units. Rounded corners hide the data's coarseness at street zoom. */
 const CORNER_RADIUS = 6e-5;

@@ -12,20 +12,22 @@ export const LABEL_FONT_FAMILY = 'Map label';
 const PALETTES = {
   light: {
     ...mapColors.light,
-    shallows: ['#CAE1F5', '#D0E5F7', '#D9EBF9'],
+    shallows: ['#C8DFF5', '#CDE3F6', '#D3E7F8'],
+    coast: '#A9C8E6',
     river: '#BBD7F1',
     border: '#C6C1B6',
-    grid: '#E0DCD0',
-    town: '#E9DFCB',
+    grid: '#DAD5C7',
+    town: '#EDE9DE',
     label: '#6B7687',
   },
   dark: {
     ...mapColors.dark,
     shallows: ['#0C1525', '#0E182B', '#111D33'],
+    coast: '#33456A',
     river: '#142036',
     border: '#46556E',
-    grid: '#2B384E',
-    town: '#323F57',
+    grid: '#324058',
+    town: '#232F44',
     label: '#94A3B8',
   },
 };
@@ -35,7 +37,10 @@ type Context = OffscreenCanvasRenderingContext2D;
 
 const GRID_SPACING = 32;
 const MIN_DETAIL_ZOOM = 7;
-const MAX_TOWN_RADIUS = 360;
+const MIN_STREET_ZOOM = 11;
+const MAX_TOWN_RADIUS = 1200;
+/** World units per square root of population: about 4 km for 100,000 people. */
+const TOWN_RADIUS_FACTOR = 3e-7;
 
 function strokePath(context: Context, path: Path2D, color: string, width: number) {
   context.strokeStyle = color;
@@ -48,6 +53,12 @@ function fillPath(context: Context, path: Path2D, color: string) {
   context.fill(path, 'evenodd');
 }
 
+function fillCircle(context: Context, x: number, y: number, radius: number) {
+  context.beginPath();
+  context.arc(x, y, radius, 0, 2 * Math.PI);
+  context.fill();
+}
+
 /** Bands of lighter water along the coast, widest first. */
 function drawShallows(context: Context, coast: Path2D, tile: TileId, { shallows }: Palette) {
   const bandWidth = Math.min(22, 0.4 * tile.z ** 1.6);
@@ -58,14 +69,11 @@ function drawShallows(context: Context, coast: Path2D, tile: TileId, { shallows 
 
 /** A tint around each town, with an area proportional to its population. */
 function drawTownAreas(context: Context, towns: WorldTown[], tile: TileId, palette: Palette) {
+  context.fillStyle = palette.town;
   for (const { x, y, population } of listNearbyTowns(towns, tile, MAX_TOWN_RADIUS)) {
-    const radius = Math.min(MAX_TOWN_RADIUS, 5e-7 * Math.sqrt(population) * getWorldSize(tile.z));
-    if (radius < 4) break;
-    const gradient = context.createRadialGradient(x, y, 0, x, y, radius);
-    gradient.addColorStop(0, `${palette.town}B0`);
-    gradient.addColorStop(1, `${palette.town}00`);
-    context.fillStyle = gradient;
-    context.fillRect(x - radius, y - radius, 2 * radius, 2 * radius);
+    const radius = TOWN_RADIUS_FACTOR * Math.sqrt(population) * getWorldSize(tile.z);
+    if (radius < 3) break;
+    fillCircle(context, x, y, Math.min(MAX_TOWN_RADIUS, radius));
   }
 }
 
@@ -73,11 +81,7 @@ function drawTownAreas(context: Context, towns: WorldTown[], tile: TileId, palet
 function drawDotGrid(context: Context, palette: Palette) {
   context.fillStyle = palette.grid;
   for (let x = 0; x <= TILE_SIZE_POINTS; x += GRID_SPACING) {
-    for (let y = 0; y <= TILE_SIZE_POINTS; y += GRID_SPACING) {
-      context.beginPath();
-      context.arc(x, y, 1.2, 0, 2 * Math.PI);
-      context.fill();
-    }
+    for (let y = 0; y <= TILE_SIZE_POINTS; y += GRID_SPACING) fillCircle(context, x, y, 1.3);
   }
 }
 
@@ -90,10 +94,7 @@ function drawLabel(context: Context, { name, population, x, y }: WorldTown, pale
   context.fillStyle = palette.label;
   context.strokeText(name, x, y - 8);
   context.fillText(name, x, y - 8);
-  context.beginPath();
-  context.arc(x, y, 2.2, 0, 2 * Math.PI);
-  context.stroke();
-  context.fill();
+  fillCircle(context, x, y, 2.2);
 }
 
 /** Draws in points. */
@@ -104,7 +105,9 @@ export function drawTile(context: Context, layers: MapLayers, theme: MapTheme, t
   context.lineCap = 'round';
   context.fillStyle = palette.water;
   context.fillRect(0, 0, TILE_SIZE_POINTS, TILE_SIZE_POINTS);
-  if (tile.z >= 4) drawShallows(context, land, tile, palette);
+  if (tile.z >= 5) drawShallows(context, land, tile, palette);
+  // The land's fill covers the inner half of the stroke.
+  strokePath(context, land, palette.coast, Math.min(3, tile.z / 3));
   fillPath(context, land, palette.land);
 
   if (tile.z >= MIN_DETAIL_ZOOM) {
@@ -123,5 +126,12 @@ export function drawTile(context: Context, layers: MapLayers, theme: MapTheme, t
   const borderWidth = tile.z >= 3 ? 1 : 0.5;
   strokePath(context, createTilePath(layers.countryBorders, tile), palette.border, borderWidth);
 
-  for (const town of selectLabelledTowns(layers.towns, tile)) drawLabel(context, town, palette);
+  // Close up, the generalised coast leaves some towns visibly at sea.
+  const isOnLand = ({ x, y }: WorldTown) => {
+    const point = context.getTransform().transformPoint({ x, y });
+    return context.isPointInPath(land, point.x, point.y, 'evenodd');
+  };
+  for (const town of selectLabelledTowns(layers.towns, tile)) {
+    if (tile.z < MIN_STREET_ZOOM || isOnLand(town)) drawLabel(context, town, palette);
+  }
 }

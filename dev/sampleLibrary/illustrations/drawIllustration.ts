@@ -3,12 +3,19 @@ import { crc32 } from 'node:zlib';
 import { createCanvas } from './createCanvas';
 import { PALETTES } from './palettes';
 import { COAST_SCENES } from './scenes/coastScenes';
+import { INLAND_SCENES } from './scenes/inlandScenes';
 import { ISLAND_SCENES } from './scenes/islandScenes';
 import { MOUNTAIN_SCENES } from './scenes/mountainScenes';
 import { TOWN_SCENES } from './scenes/townScenes';
 import { joinMarkup } from './svg';
 
-const SCENES = { ...COAST_SCENES, ...ISLAND_SCENES, ...MOUNTAIN_SCENES, ...TOWN_SCENES };
+const SCENES = {
+  ...COAST_SCENES,
+  ...INLAND_SCENES,
+  ...ISLAND_SCENES,
+  ...MOUNTAIN_SCENES,
+  ...TOWN_SCENES,
+};
 
 const SHAPES = {
   portrait: { width: 1000, height: 1333 },

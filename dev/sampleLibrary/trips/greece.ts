@@ -37,11 +37,11 @@ export const GREECE: SampleStop[] = [
     ],
   },
   {
-    city: 'Paros',
+    city: 'Milos',
     area: null,
-    spot: 'Naousa Harbour',
-    lat: 37.11,
-    lon: 25.235,
+    spot: 'Pollonia Harbour',
+    lat: 36.752,
+    lon: 24.515,
     arrivedAt: '2026-06-09T12:10+03:00',
     photos: [
       { scene: 'sailboats', light: 'day', shape: 'landscape' },
@@ -53,7 +53,7 @@ export const GREECE: SampleStop[] = [
     area: null,
     spot: 'Three Bells',
     lat: 36.417,
-    lon: 25.432,
+    lon: 25.436,
     arrivedAt: '2026-06-11T17:30+03:00',
     photos: [
       { scene: 'domes', light: 'day', shape: 'portrait' },

@@ -22,7 +22,7 @@ export const PORTUGAL: SampleStop[] = [
     lat: 38.714,
     lon: -9.16,
     arrivedAt: '2026-09-12T13:10+01:00',
-    photos: [{ scene: 'oranges', light: 'day', shape: 'portrait' }],
+    photos: [{ scene: 'palms', light: 'day', shape: 'portrait' }],
   },
   {
     city: 'Lisbon',
@@ -59,6 +59,15 @@ export const PORTUGAL: SampleStop[] = [
     ],
   },
   {
+    city: 'Évora',
+    area: null,
+    spot: 'Giraldo Square',
+    lat: 38.571,
+    lon: -7.909,
+    arrivedAt: '2026-09-14T08:40+01:00',
+    photos: [{ scene: 'balloons', light: 'morning', shape: 'landscape' }],
+  },
+  {
     city: 'Lagos',
     area: null,
     spot: 'Ponta da Piedade',
@@ -72,13 +81,22 @@ export const PORTUGAL: SampleStop[] = [
     ],
   },
   {
+    city: 'Silves',
+    area: null,
+    spot: 'Silves Castle',
+    lat: 37.191,
+    lon: -8.438,
+    arrivedAt: '2026-09-16T11:00+01:00',
+    photos: [{ scene: 'oranges', light: 'day', shape: 'portrait' }],
+  },
+  {
     city: 'Faro',
     area: null,
     spot: 'Faro Marina',
     lat: 37.017,
     lon: -7.935,
     arrivedAt: '2026-09-17T08:15+01:00',
-    photos: [{ scene: 'palms', light: 'morning', shape: 'portrait' }],
+    photos: [{ scene: 'sailboats', light: 'morning', shape: 'landscape' }],
   },
   {
     city: 'Funchal',

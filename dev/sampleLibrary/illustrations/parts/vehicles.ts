@@ -79,3 +79,16 @@ export function drawCamperVan({ getLitColor, palette }: Canvas): Markup {
     [-130, 134].map((x) => [fillCircle(x, -42, 44, palette.shadow), fillCircle(x, -42, 20, cream)]),
   ];
 }
+
+export function drawBalloon({ getLitColor, palette }: Canvas, color: string): Markup {
+  const drawGores = (widthShare: number, fill: string) =>
+    `<g transform="scale(${widthShare} 1)">${fillPath('M-40-100C-90-180-190-230-190-340a190 180 0 0 1 380 0C190-230 90-180 40-100z', fill)}</g>`;
+  return [
+    strokePath('M-24-40L-36-100M24-40L36-100', palette.shadow, 4),
+    fillRect(-30, -44, 60, 44, getLitColor('#8A5A35'), 8),
+    [1, 0.78, 0.5, 0.18].map((widthShare, index) =>
+      drawGores(widthShare, getLitColor(index % 2 ? '#FFF8E7' : color)),
+    ),
+    fillRect(-44, -108, 88, 18, getLitColor(color), 6),
+  ];
+}

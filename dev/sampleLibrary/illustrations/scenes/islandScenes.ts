@@ -1,6 +1,6 @@
 import type { Canvas } from '../createCanvas';
 import { drawCubeHouse, drawDomedChurch, drawTemple, drawWindmill } from '../parts/buildings';
-import { drawHills, drawSea, drawSky } from '../parts/landscape';
+import { drawCliff, drawHills, drawSea, drawSky } from '../parts/landscape';
 import { drawAgave, drawBlossom, drawBush, drawCypress } from '../parts/plants';
 import { drawFerry, drawSailboat } from '../parts/vehicles';
 import {
