@@ -17,6 +17,9 @@ import { SpriteLayers } from './SpriteLayers';
 /** Android never reports a style that fails to load. */
 export const STYLE_TIMEOUT_MS = 5000;
 
+/** The attribution button sits beside the logo, which leaves the right corner to the overlay. */
+const LOGO_WIDTH = 92;
+
 interface MapboxMapViewProps extends MapViewProps {
   /** Must be memoized. */
   onStyleFailure: () => void;
@@ -71,8 +74,10 @@ export function MapboxMapView(props: MapboxMapViewProps) {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      logoEnabled
       logoPosition={{ bottom: creditBottom, left: spacing.lg }}
-      attributionPosition={{ bottom: creditBottom, right: spacing.lg }}
+      attributionEnabled
+      attributionPosition={{ bottom: creditBottom, left: spacing.lg + LOGO_WIDTH }}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
       // Once the style has loaded, iOS reports each missing tile through this event.
       onMapLoadingError={isStyleLoaded ? undefined : onStyleFailure}
