@@ -64,9 +64,9 @@ export function buildMapContent(options: MapContentOptions): MapContent {
     },
     markers: {
       type: 'FeatureCollection',
-      features: markers.map(({ spriteId, position }, stopIndex) => ({
+      features: markers.map(({ spriteId, diameter, position }, stopIndex) => ({
         type: 'Feature',
-        properties: { stopIndex, spriteId, minZoom: minZooms[stopIndex]! },
+        properties: { stopIndex, spriteId, diameter, minZoom: minZooms[stopIndex]! },
         geometry: { type: 'Point', coordinates: position },
       })),
     },

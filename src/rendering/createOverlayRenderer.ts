@@ -17,7 +17,7 @@ import type { PhotoImageLookup } from './types';
 import { VIDEO_COLORS } from './videoColors';
 
 const TITLE_FADE_SECONDS = 0.45;
-const CLOSING_TITLE_DELAY_SECONDS = 0.2;
+const CLOSING_TITLE_DELAY_SECONDS = 0.4;
 
 export interface OverlayRenderer {
   /** Draws what is fixed to the screen, in the points of the plan's `FrameLayout`. */

@@ -8,12 +8,12 @@ export const ROUTE_CASING_WIDTH = 11;
 
 /** The whole route during the opening, in the route's colour. */
 export const ROUTE_OUTLINE_WIDTH = 4;
-export const ROUTE_OUTLINE_OPACITY = 0.55;
+export const ROUTE_OUTLINE_OPACITY = 0.7;
 
 /** The untravelled part of the current leg, in the route's colour. */
-export const DOTTED_LINE_WIDTH = 4.5;
+export const DOTTED_LINE_WIDTH = 5;
 export const DOTTED_LINE_SPACING = 13;
-export const DOTTED_LINE_OPACITY = 0.6;
+export const DOTTED_LINE_OPACITY = 0.7;
 
 /** Sprite pixels per point. */
 export const SPRITE_PIXEL_RATIO = 2;
@@ -31,7 +31,7 @@ export const SPRITE_MARGIN = 8;
 /** The ring on the stop that the vehicle is heading for. */
 export const DESTINATION_SPRITE_ID = 'destination';
 
-/** Replaces a marker below its `minZoom`. The latest marker is never replaced. */
+/** Replaces a marker that would overlap another. */
 export const DOT_SPRITE_ID = 'dot';
 
 /** Drawn under the vehicle and rotated by its `headingDegrees`. */

@@ -7,7 +7,7 @@ import { countLandedCards } from './overlay/placeStackCards';
 export const PHOTO_SIZE_PX = 1080;
 
 /** A marker shows a square of 92 pixels, cut from the photo's short side. */
-export const MARKER_PHOTO_SIZE_PX = 192;
+export const MARKER_PHOTO_SIZE_PX = 256;
 
 const COVER_PHOTO_COUNT = 3;
 

@@ -20,6 +20,7 @@ export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
+export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;
 export const PAINT_STROKE: PaintStyle.Stroke = 1;
 export const VERB_MOVE: PathVerb.Move = 0;
 export const VERB_LINE: PathVerb.Line = 1;

@@ -1,6 +1,7 @@
 import type { SkCanvas, SkPath } from '@shopify/react-native-skia';
 
 import { getPolyline, type Polyline } from '@/flyover/polyline';
+import { unwrapGeometry } from '@/flyover/routeLayout';
 import type { Point, Size } from '@/flyover/types';
 import { getLandPolygons } from '@/journey/land/landPolygons';
 import type { MapColors } from '@/styles/colors';
@@ -20,11 +21,7 @@ let landRings: Polyline[] | undefined;
 
 /** A ring that ends a world away from its start encircles Antarctica, and closes over the pole. */
 function closeRing(ring: Position[]): Position[] {
-  let previousLon = ring[0]![0];
-  const positions = ring.map(([lon, lat]): Position => {
-    previousLon = lon + 360 * Math.round((previousLon - lon) / 360);
-    return [previousLon, lat];
-  });
+  const positions = unwrapGeometry(ring, ring[0]![0]);
   const first = positions[0]!;
   const last = positions[positions.length - 1]!;
   if (Math.abs(last[0] - first[0]) < 180) return positions;

@@ -7,7 +7,6 @@ import {
   DESTINATION_SPRITE_ID,
   DOT_SPRITE_ID,
   getVehicleSprite,
-  MARKER_DIAMETERS,
   POINTER_SPRITE_ID,
 } from '../mapStyle';
 import type { MapContent } from '../types';
@@ -21,7 +20,7 @@ export interface SpritePlacement extends Coordinates {
 }
 
 /** A marker shrinks into its dot over this many zoom levels below its `minZoom`. */
-const SHRINK_ZOOM_RANGE = 0.3;
+const SHRINK_ZOOM_RANGE = 0.2;
 
 function getScaleAtZoom(zoom: number, minZoom: number): number {
   return easeInOut(getFraction(zoom, minZoom - SHRINK_ZOOM_RANGE, minZoom));
@@ -39,7 +38,7 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
     .map(({ properties, geometry }) => {
       const [lon, lat] = geometry.coordinates as [number, number];
       const point = projectToWorld(lon, lat);
-      return { ...properties, lon, lat, point, diameter: MARKER_DIAMETERS.curated };
+      return { ...properties, lon, lat, point };
     });
   const latestIndex = reachedStopCount - 1;
   const arrivalFraction = clamp(latestMarkerScale, 0, 1);
@@ -66,10 +65,15 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
 
   const destination = markers[reachedStopCount];
   if (destination && vehicle) {
-    discs.push(placeSprite(destination, DESTINATION_SPRITE_ID, vehicle.scale));
+    // The ring grows with the vehicle at departure, and stays until the marker covers it.
+    const ringScale = frame.legProgress < 0.5 ? vehicle.scale : 1;
+    discs.push(placeSprite(destination, DESTINATION_SPRITE_ID, ringScale * arrivalFraction));
   }
   const latest = markers[latestIndex];
-  if (latest) discs.push(placeSprite(latest, latest.spriteId, latestMarkerScale));
+  if (latest) {
+    if (arrivalFraction < 1) discs.push(placeSprite(latest, DESTINATION_SPRITE_ID));
+    discs.push(placeSprite(latest, latest.spriteId, latestMarkerScale));
+  }
   if (vehicle) {
     const { spriteId, rotationDegrees } = getVehicleSprite(vehicle);
     discs.push(

@@ -4,6 +4,9 @@ import type { Point } from '@/flyover/types';
 /** Above any camera's zoom, for markers at one location. Finite, so that it survives JSON. */
 const UNREACHABLE_ZOOM = 24;
 
+/** In points. The route shows between two markers. */
+const MARKER_GAP = 6;
+
 export interface MarkerFootprint {
   /** World units. */
   point: Point;
@@ -13,7 +16,7 @@ export interface MarkerFootprint {
 /** The zoom above which two markers do not overlap. */
 export function getSeparationZoom(first: MarkerFootprint, second: MarkerFootprint): number {
   const distance = Math.hypot(first.point.x - second.point.x, first.point.y - second.point.y);
-  const minDistance = (first.diameter + second.diameter) / 2;
+  const minDistance = (first.diameter + second.diameter) / 2 + MARKER_GAP;
   return Math.min(UNREACHABLE_ZOOM, Math.log2(minDistance / (distance * TILE_SIZE_POINTS)));
 }
 

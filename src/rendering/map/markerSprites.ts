@@ -4,9 +4,10 @@ import { VEHICLE_ICONS } from '@/formatting/vehicles';
 import { colors } from '@/styles/colors';
 import { DEFAULT_MARKER_EMOJI, type Journey, type MarkerChoice } from '@/types';
 
+import { drawImageToFill, measureImage } from '../drawImageToFill';
 import { MARKER_DIAMETERS } from '../mapStyle';
-import { getCentre, placeAround, roundCorners } from '../rectangles';
-import { CLIP_INTERSECT, FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
+import { placeAround, roundCorners } from '../rectangles';
+import { CLIP_INTERSECT } from '../skiaEnums';
 import { drawCentredText, layOutIcon, layOutLine } from '../text/layOutText';
 import type { DrawingTools } from '../types';
 import { DISC_BORDER_WIDTH, ORIGIN, renderDiscSprite } from './renderSprite';
@@ -38,7 +39,7 @@ export function getMarkerSpriteId({ choice, stopNumber, iconName, photo }: Marke
 
 function createNumberSprite(tools: DrawingTools, stopNumber: number): SkImage {
   const disc = { diameter: MARKER_DIAMETERS.curated, color: colors.text };
-  const fontSize = stopNumber < 100 ? 16 : 12;
+  const fontSize = stopNumber < 100 ? 15 : 12;
   return renderDiscSprite(tools.skia, disc, (canvas, scope) => {
     const style = { fontSize, weight: 800, color: colors.textInverse } as const;
     drawCentredText(canvas, layOutLine(tools, scope, String(stopNumber), style), ORIGIN);
@@ -64,14 +65,11 @@ function createEmojiSprite(tools: DrawingTools, emoji: string): SkImage {
 function createPhotoSprite({ skia }: DrawingTools, photo: SkImage): SkImage {
   const disc = { diameter: MARKER_DIAMETERS.images, color: colors.background };
   return renderDiscSprite(skia, disc, (canvas, scope) => {
-    const photoBounds = { ...ORIGIN, width: photo.width(), height: photo.height() };
-    const cropSide = Math.min(photoBounds.width, photoBounds.height);
-    const crop = placeAround(getCentre(photoBounds), { width: cropSide, height: cropSide });
     const side = disc.diameter - 2 * DISC_BORDER_WIDTH;
     const bounds = placeAround(ORIGIN, { width: side, height: side });
     const paint = scope.add(skia.Paint());
     canvas.clipRRect(roundCorners(bounds, side / 2), CLIP_INTERSECT, true);
-    canvas.drawImageRectOptions(photo, crop, bounds, FILTER_LINEAR, MIPMAP_NONE, paint);
+    drawImageToFill(canvas, measureImage(photo), bounds, paint);
   });
 }
 

@@ -18,9 +18,10 @@ import { ORIGIN, renderDiscSprite, renderSprite } from './renderSprite';
 const VEHICLE_DIAMETER = 58;
 const HALO_DIAMETER = 84;
 
-/** Side views, which can face a direction, where the app's own icon is a front view. */
-const MAP_VEHICLE_ICONS = {
+/** Side views that show a direction, where the font has one. */
+export const MAP_VEHICLE_ICONS = {
   ...VEHICLE_ICONS,
+  car: 'car-hatchback',
   bus: 'bus-side',
   tram: 'tram-side',
   boat: 'sail-boat',
@@ -30,14 +31,14 @@ const MAP_VEHICLE_ICONS = {
 const PLANE_GLYPH_HEADING_DEGREES = 45;
 
 /** These glyphs face left; the other side views face right. */
-const LEFT_FACING_VEHICLES: Vehicle[] = ['car'];
+const LEFT_FACING_VEHICLES: Vehicle[] = ['tram', 'boat'];
 
 function createVehicleSprite(tools: DrawingTools, type: Vehicle, isMirrored: boolean): SkImage {
   const disc = { diameter: VEHICLE_DIAMETER, color: colors.accent };
   return renderDiscSprite(tools.skia, disc, (canvas, scope) => {
     if (type === 'plane') canvas.rotate(-PLANE_GLYPH_HEADING_DEGREES, 0, 0);
     if (isMirrored !== LEFT_FACING_VEHICLES.includes(type)) canvas.scale(-1, 1);
-    const style = { fontSize: 34, color: colors.textInverse };
+    const style = { fontSize: 36, color: colors.textInverse };
     drawCentredText(canvas, layOutIcon(tools, scope, MAP_VEHICLE_ICONS[type], style), ORIGIN);
   });
 }

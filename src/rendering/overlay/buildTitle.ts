@@ -1,15 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { FRAME_LAYOUTS } from '@/flyover/frameLayout';
-import { easeInOut } from '@/flyover/interpolation';
-
 import type { ResourceScope } from '../createResourceScope';
-import { createColor } from '../paints';
 import { listCoverPhotos } from '../photoUsage';
 import { expandRectangle } from '../rectangles';
-import { TILE_CLAMP } from '../skiaEnums';
 import { drawText, fitText, type TextBlock } from '../text/layOutText';
 import type { PhotoImageLookup } from '../types';
+import { buildBackdrop } from './buildBackdrop';
 import { createCardPainter } from './createCardPainter';
 import { EYEBROW_STYLE, HEADING_STYLE } from './labels';
 import type { TitleLayout } from './overlayLayout';
@@ -18,35 +14,14 @@ import type { OverlayContext } from './types';
 
 const EYEBROW_HEIGHT = 26;
 const COVER_GAP = 24;
-const BACKDROP_OPACITY = 0.94;
-const BACKDROP_STOPS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 const FADE_DISTANCE = 10;
 const COVER_PUSH_IN_PER_SECOND = 0.03;
-
-function createBackdropPaint(context: OverlayContext, scope: ResourceScope, layout: TitleLayout) {
-  const { skia, colors } = context;
-  const { from, to } = layout.backdrop;
-  const stopColors = BACKDROP_STOPS.map((fraction) =>
-    createColor(skia, colors.backdrop, BACKDROP_OPACITY * (1 - easeInOut(fraction))),
-  );
-  const shader = skia.Shader.MakeLinearGradient(from, to, stopColors, BACKDROP_STOPS, TILE_CLAMP);
-  const paint = scope.add(skia.Paint());
-  paint.setShader(scope.add(shader));
-  return paint;
-}
 
 /** The trip's dates, its title and its cover photos, on a backdrop that fades into the map. */
 export function buildTitle(context: OverlayContext, scope: ResourceScope, layout: TitleLayout) {
   const { colors, painter, plan, totals, formatter } = context;
   const { area, fontSize, isCentred, coverSize, backdrop } = layout;
-  const frameSize = FRAME_LAYOUTS[plan.orientation].size;
-  const backdropPaint = createBackdropPaint(context, scope, layout);
-  const backdropBounds = {
-    x: 0,
-    y: 0,
-    width: backdrop.to.x || frameSize.width,
-    height: backdrop.to.y || frameSize.height,
-  };
+  const drawBackdrop = buildBackdrop(context, scope, backdrop);
   const drawCards = createCardPainter(context.skia, scope, painter);
   const coverUris = coverSize ? listCoverPhotos(plan) : [];
 
@@ -65,8 +40,8 @@ export function buildTitle(context: OverlayContext, scope: ResourceScope, layout
     { opacity, elapsedSeconds }: { opacity: number; elapsedSeconds: number },
     getPhotoImage: PhotoImageLookup,
   ) {
-    backdropPaint.setAlphaf(opacity);
-    canvas.drawRect(backdropBounds, backdropPaint);
+    if (opacity === 0) return;
+    drawBackdrop(canvas, opacity);
     const top = area.y + FADE_DISTANCE * (1 - opacity);
     painter.drawWithOpacity(canvas, expandRectangle(textBounds, 2 * FADE_DISTANCE), opacity, () => {
       drawText(canvas, eyebrow, { x: getLeft(eyebrow), y: top });

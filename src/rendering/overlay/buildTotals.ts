@@ -8,7 +8,7 @@ import { getFade, getSettle } from './easing';
 import { EYEBROW_STYLE, HEADING_STYLE } from './labels';
 import type { OverlayContext } from './types';
 
-const DELAY_SECONDS = 0.35;
+const DELAY_SECONDS = 0.9;
 const FADE_SECONDS = 0.35;
 const RISE_SECONDS = 0.7;
 const RISE_DISTANCE = 12;

@@ -1,21 +1,21 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Rectangle, Size } from '@/flyover/types';
 import { colors } from '@/styles/colors';
 
 import type { ResourceScope } from '../createResourceScope';
+import { drawImageToFill, type SizedImage } from '../drawImageToFill';
 import { createFillPaint } from '../paints';
-import { expandRectangle, getCentre, placeAround, roundCorners } from '../rectangles';
-import { CLIP_INTERSECT, FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
+import { expandRectangle, getCentre, roundCorners } from '../rectangles';
+import { CLIP_INTERSECT } from '../skiaEnums';
 import type { SkiaApi } from '../types';
 import { clipOutInterior, type Painter } from './createPainter';
 
-export const CARD_BORDER_WIDTH = 6;
+const CARD_BORDER_WIDTH = 6;
 const CARD_RADIUS = 20;
 
 export interface Card {
-  image: SkImage;
-  imageSize: Size;
+  photo: SizedImage;
   /** Before the tilt, the border included. */
   bounds: Rectangle;
   tiltDegrees: number;
@@ -24,10 +24,6 @@ export interface Card {
   opacity: number;
   /** Nothing under it is drawn, so the stack fades as one object. */
   hidesLowerCards: boolean;
-}
-
-export function getImageSize(image: SkImage): Size {
-  return { width: image.width(), height: image.height() };
 }
 
 /** The largest card with the image's shape that stays inside `area` when it is tilted. */
@@ -55,13 +51,9 @@ export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: 
   const paint = scope.add(createFillPaint(skia, colors.background));
 
   function drawFace(canvas: SkCanvas, card: Card) {
-    const { image, imageSize, bounds, zoom } = card;
+    const { photo, bounds, zoom } = card;
     const radius = getRadius(card);
     const photoBounds = expandRectangle(bounds, -CARD_BORDER_WIDTH + 1);
-    const crop = placeAround(getCentre({ x: 0, y: 0, ...imageSize }), {
-      width: imageSize.width / zoom,
-      height: imageSize.height / zoom,
-    });
     paint.setAlphaf(card.opacity);
     canvas.save();
     // The border covers this edge, so it needs no anti-aliasing, which is slow in a clip.
@@ -70,7 +62,7 @@ export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: 
       CLIP_INTERSECT,
       false,
     );
-    canvas.drawImageRectOptions(image, crop, photoBounds, FILTER_LINEAR, MIPMAP_NONE, paint);
+    drawImageToFill(canvas, photo, photoBounds, paint, zoom);
     canvas.restore();
     const opening = roundCorners(
       expandRectangle(bounds, -CARD_BORDER_WIDTH),

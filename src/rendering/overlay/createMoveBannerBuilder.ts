@@ -1,19 +1,18 @@
 import { clamp, getFraction } from '@/flyover/interpolation';
 import type { MoveSegment } from '@/flyover/types';
-import { VEHICLE_ICONS } from '@/formatting/vehicles';
-import type { Vehicle } from '@/types';
 
 import type { ResourceScope } from '../createResourceScope';
+import { MAP_VEHICLE_ICONS } from '../map/routeSprites';
 import { createFillPaint, createStrokePaint } from '../paints';
 import { placeAround } from '../rectangles';
 import { drawCentredText, drawText, fitText, layOutIcon, layOutLine } from '../text/layOutText';
 import { placeBanner, type Banner } from './Banner';
 import { createCounter } from './createCounter';
-import { getDayLabel } from './labels';
+import { getDayLabel, getDistanceToStopM } from './labels';
 import type { OverlayContext } from './types';
 
 const PADDING = 13;
-const TRAILING_PADDING = 26;
+const TRAILING_PADDING = 22;
 const BADGE_SIZE = { width: 48, height: 48 };
 const TEXT_INSET = PADDING + BADGE_SIZE.width + 14;
 const MAX_HEADING_HEIGHT = 60;
@@ -28,19 +27,15 @@ export function createMoveBannerBuilder(context: OverlayContext, sharedScope: Re
   const progressPaint = sharedScope.add(createStrokePaint(skia, colors.accent, 3));
   const iconStyle = { fontSize: 26, color: colors.accent };
   const icons = new Map(
-    [...new Set(legs.map((leg) => leg.vehicle))].map((vehicle: Vehicle) => [
+    [...new Set(legs.map((leg) => leg.vehicle))].map((vehicle) => [
       vehicle,
-      layOutIcon(context, sharedScope, VEHICLE_ICONS[vehicle], iconStyle),
+      layOutIcon(context, sharedScope, MAP_VEHICLE_ICONS[vehicle], iconStyle),
     ]),
   );
 
   function splitDistanceLabel(distanceM: number) {
     const { amount, unit } = formatter.splitDistance(distanceM);
     return [...amount, ` ${unit} so far`];
-  }
-
-  function getDistanceToStopM(stopIndex: number) {
-    return legs.slice(0, stopIndex).reduce((sum, leg) => sum + leg.distanceM, 0);
   }
 
   return function buildMoveBanner(scope: ResourceScope, move: MoveSegment): Banner {
@@ -56,8 +51,8 @@ export function createMoveBannerBuilder(context: OverlayContext, sharedScope: Re
     );
     const dayLabel = getDayLabel(context, move.toStopIndex);
     const day = layOutLine(context, scope, dayLabel ? `${dayLabel} · ` : '', detailStyle);
-    const startDistanceM = getDistanceToStopM(move.fromStopIndex);
-    const endDistanceM = getDistanceToStopM(move.toStopIndex);
+    const startDistanceM = getDistanceToStopM(context, move.fromStopIndex);
+    const endDistanceM = getDistanceToStopM(context, move.toStopIndex);
     // A short distance can be wider than the last one, such as `990 m` before `1 km`.
     const detailWidth = day.width + counter.measureWidth(splitDistanceLabel(endDistanceM)) + 12;
 

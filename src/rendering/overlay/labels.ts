@@ -23,7 +23,7 @@ export function getDayLabel(context: OverlayContext, stopIndex: number): string 
 }
 
 /** Such as `Stop 3 of 17`. */
-export function getStopNumberLabel({ formatter, totals }: OverlayContext, stopIndex: number) {
+function getStopNumberLabel({ formatter, totals }: OverlayContext, stopIndex: number) {
   const stopNumber = formatter.formatNumber(stopIndex + 1);
   return `Stop ${stopNumber} of ${formatter.formatNumber(totals.stopCount)}`;
 }
@@ -33,4 +33,8 @@ export function getStopLabel(context: OverlayContext, stopIndex: number): string
   const visit = getStopDateRange(context.document.journey.stops[stopIndex]!);
   if (!visit) return getStopNumberLabel(context, stopIndex);
   return `${getDayLabel(context, stopIndex)} · ${context.formatter.formatDate(visit.start, 'long')}`;
+}
+
+export function getDistanceToStopM({ document }: OverlayContext, stopIndex: number): number {
+  return document.journey.legs.slice(0, stopIndex).reduce((sum, leg) => sum + leg.distanceM, 0);
 }

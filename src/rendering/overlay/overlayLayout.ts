@@ -1,5 +1,12 @@
-import type { Point, Rectangle, Size } from '@/flyover/types';
+import type { Rectangle, Size } from '@/flyover/types';
 import type { Orientation } from '@/types';
+
+/** Solid from an edge of the frame for `solidLength`, then fading out over `fadeLength`. */
+export interface BackdropLayout {
+  edge: 'top' | 'left';
+  solidLength: number;
+  fadeLength: number;
+}
 
 export interface TitleLayout {
   /** The dates and the title fit into it. */
@@ -8,8 +15,7 @@ export interface TitleLayout {
   isCentred: boolean;
   /** The row of cover photos, which starts under the title, fits into it. */
   coverSize: Size | null;
-  /** The backdrop is solid up to `from` and transparent from `to`. */
-  backdrop: { from: Point; to: Point };
+  backdrop: BackdropLayout;
 }
 
 /** Points from the frame's top left corner. It complements the camera's `FrameLayout`. */
@@ -26,7 +32,7 @@ export interface OverlayLayout {
   photoArea: Rectangle;
 }
 
-const HORIZONTAL_BACKDROP = { from: { x: 250, y: 0 }, to: { x: 590, y: 0 } };
+const HORIZONTAL_BACKDROP: BackdropLayout = { edge: 'left', solidLength: 360, fadeLength: 240 };
 
 export const OVERLAY_LAYOUTS: Record<Orientation, OverlayLayout> = {
   vertical: {
@@ -35,14 +41,14 @@ export const OVERLAY_LAYOUTS: Record<Orientation, OverlayLayout> = {
       fontSize: 68,
       isCentred: false,
       coverSize: { width: 468, height: 150 },
-      backdrop: { from: { x: 0, y: 220 }, to: { x: 0, y: 470 } },
+      backdrop: { edge: 'top', solidLength: 230, fadeLength: 250 },
     },
     closing: {
       area: { x: 36, y: 124, width: 468, height: 116 },
       fontSize: 46,
       isCentred: true,
       coverSize: null,
-      backdrop: { from: { x: 0, y: 190 }, to: { x: 0, y: 300 } },
+      backdrop: { edge: 'top', solidLength: 170, fadeLength: 140 },
     },
     totalsArea: { x: 36, y: 670, width: 468, height: 92 },
     bannerArea: { x: 30, y: 124, width: 480, height: 210 },

@@ -2,8 +2,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Rectangle } from '@/flyover/types';
 
+import { measureImage } from '../drawImageToFill';
 import { placeAround } from '../rectangles';
-import { fitCard, getImageSize, type Card } from './createCardPainter';
+import { fitCard, type Card } from './createCardPainter';
 
 const TILTS_DEGREES = [-5, 3, -3];
 const OVERLAP = 14;
@@ -17,9 +18,9 @@ export function placeCoverCards(
 ): Card[] {
   const slot = { width: area.height * MAX_ASPECT_RATIO, height: area.height };
   const cards = images.map((image, cardIndex) => {
-    const imageSize = getImageSize(image);
+    const photo = measureImage(image);
     const tiltDegrees = TILTS_DEGREES[cardIndex % TILTS_DEGREES.length]!;
-    return { image, imageSize, tiltDegrees, size: fitCard(imageSize, slot, tiltDegrees) };
+    return { photo, tiltDegrees, size: fitCard(photo, slot, tiltDegrees) };
   });
   const totalWidth = cards.reduce((sum, { size }) => sum + size.width, 0);
   const scale = Math.min(1, (area.width + OVERLAP * (cards.length - 1)) / totalWidth);
@@ -31,6 +32,6 @@ export function placeCoverCards(
     const centre = { x: left + width / 2, y: area.y + rowHeight / 2 };
     left += width - OVERLAP;
     const bounds = placeAround(centre, { width, height: size.height * scale });
-    return { ...card, bounds, zoom, opacity, hidesLowerCards: opacity < 1 };
+    return { ...card, bounds, zoom, opacity, hidesLowerCards: true };
   });
 }

@@ -1,24 +1,26 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { getFraction, interpolate } from '@/flyover/interpolation';
+import { interpolate } from '@/flyover/interpolation';
 import type { DwellSegment, Rectangle } from '@/flyover/types';
 
+import { measureImage } from '../drawImageToFill';
 import { getCentre, placeAround } from '../rectangles';
-import { fitCard, getImageSize, type Card } from './createCardPainter';
+import { fitCard, type Card } from './createCardPainter';
 import { getFade, getSettle } from './easing';
 
 const TILTS_DEGREES = [-2, 2.2, -0.8, 1.2];
 const LANDING_EXTRA_TILT_DEGREES = 2;
 const LANDING_SCALE = 1.04;
+const MAX_DROP_DISTANCE = 30;
 const MAX_LANDING_SECONDS = 0.5;
 const MAX_EXIT_SECONDS = 0.22;
 const EXIT_SCALE = 0.9;
-const PUSH_IN_PER_SECOND = 0.04;
+const PUSH_IN_PER_SECOND = 0.05;
 
 /** A card shrinks to this scale once the next one covers it, so that only its corners show. */
 const COVERED_SCALE = 0.96;
 
-export function getPhotoSeconds(dwell: DwellSegment): number {
+function getPhotoSeconds(dwell: DwellSegment): number {
   return (dwell.endSeconds - dwell.startSeconds) / Math.max(1, dwell.assetUris.length);
 }
 
@@ -41,6 +43,7 @@ export function placeStackCards(
   const landingSeconds = Math.min(MAX_LANDING_SECONDS, photoSeconds / 2);
   const exitSeconds = Math.min(MAX_EXIT_SECONDS, photoSeconds / 5);
   const exit = getFade(timeSeconds, dwell.endSeconds - exitSeconds, exitSeconds);
+  const areaCentre = getCentre(area);
   const restingArea = { width: area.width / LANDING_SCALE, height: area.height / LANDING_SCALE };
 
   return images.flatMap((image, cardIndex) => {
@@ -51,21 +54,21 @@ export function placeStackCards(
     const covering = getFade(timeSeconds, startSeconds + photoSeconds, landingSeconds);
     const tiltDegrees = TILTS_DEGREES[(dwell.stopIndex + cardIndex) % TILTS_DEGREES.length]!;
     const landingTiltDegrees = tiltDegrees + Math.sign(tiltDegrees) * LANDING_EXTRA_TILT_DEGREES;
-    const imageSize = getImageSize(image);
-    const { width, height } = fitCard(imageSize, restingArea, landingTiltDegrees);
+    const photo = measureImage(image);
+    const { width, height } = fitCard(photo, restingArea, landingTiltDegrees);
     const scale =
       interpolate(LANDING_SCALE, 1, landing) *
       interpolate(1, COVERED_SCALE, covering) *
       interpolate(1, EXIT_SCALE, exit);
-    const shownFraction = getFraction(timeSeconds, startSeconds, startSeconds + 2 * photoSeconds);
+    const dropDistance = Math.min(MAX_DROP_DISTANCE, (restingArea.height - height) / 3);
+    const centre = { ...areaCentre, y: areaCentre.y - dropDistance * (1 - landing) };
+    const shownSeconds = Math.min(timeSeconds - startSeconds, 2 * photoSeconds);
     return {
-      image,
-      imageSize,
-      bounds: placeAround(getCentre(area), { width: width * scale, height: height * scale }),
-      tiltDegrees:
-        interpolate(landingTiltDegrees, tiltDegrees, landing) +
-        Math.sign(tiltDegrees) * covering * 2,
-      zoom: 1 + PUSH_IN_PER_SECOND * 2 * photoSeconds * shownFraction,
+      photo,
+      bounds: placeAround(centre, { width: width * scale, height: height * scale }),
+      // A covered card turns back to its landing tilt, which fans the stack out.
+      tiltDegrees: interpolate(landingTiltDegrees, tiltDegrees, landing - covering),
+      zoom: 1 + PUSH_IN_PER_SECOND * shownSeconds,
       opacity: appearance * (1 - exit),
       hidesLowerCards: appearance === 1,
     };

@@ -7,18 +7,16 @@ import { getStopIconName } from '../map/markerSprites';
 import { createFillPaint } from '../paints';
 import { renderImage } from '../renderImage';
 import { drawCentredText, layOutIcon, layOutLine } from '../text/layOutText';
-import { HEADING_STYLE } from './labels';
+import { getDistanceToStopM, HEADING_STYLE } from './labels';
 import type { OverlayContext } from './types';
 
 const SIZE = { width: 440, height: 280 };
 const ICON_CENTRE = { x: 220, y: 104 };
 const RIPPLE_RADII = [250, 185, 125];
 
-function getPostcardText({ document, formatter }: OverlayContext, stopIndex: number): string {
+function getPostcardText(context: OverlayContext, stopIndex: number): string {
   if (stopIndex === 0) return 'Setting off';
-  const legs = document.journey.legs.slice(0, stopIndex);
-  const distance = formatter.formatDistance(legs.reduce((sum, leg) => sum + leg.distanceM, 0));
-  return `${distance} travelled`;
+  return `${context.formatter.formatDistance(getDistanceToStopM(context, stopIndex))} travelled`;
 }
 
 /** The picture on the card of a stop without photos. */

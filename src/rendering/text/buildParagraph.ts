@@ -42,6 +42,7 @@ export function buildParagraph(
   maxLines?: number,
 ): SkParagraph {
   const { fontSize, tracking = 0 } = style;
+  const letterSpacing = NON_EUROPEAN_TEXT.test(text) ? 0 : tracking * fontSize;
   const builder = skia.ParagraphBuilder.Make(
     {
       textAlign: style.isCentred ? ALIGN_CENTER : ALIGN_START,
@@ -58,7 +59,9 @@ export function buildParagraph(
     fontSize,
     fontStyle: { weight: style.weight },
     fontFeatures: style.hasTabularDigits ? [{ name: 'tnum', value: 1 }] : [],
-    letterSpacing: NON_EUROPEAN_TEXT.test(text) ? 0 : tracking * fontSize,
+    letterSpacing,
+    // Tight tracking would otherwise run the words together.
+    wordSpacing: Math.max(0, -2 * letterSpacing),
     heightMultiplier: getLineHeight(text, style),
     halfLeading: true,
   });
