@@ -15,6 +15,7 @@ const VARIANTS = {
   },
   /** Over a photo. */
   scrim: { container: { backgroundColor: colors.scrim }, color: 'textInverse' },
+  onDark: { container: { backgroundColor: colors.controlOnDark }, color: 'textInverse' },
   danger: { container: { backgroundColor: colors.errorContainer }, color: 'error' },
   plain: { container: {}, color: 'textTertiary' },
 } satisfies Record<string, { container: ViewStyle; color: ColorName }>;

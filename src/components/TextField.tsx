@@ -1,11 +1,29 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
 import { countCharacters, truncateCharacters } from '@/journey/text';
 import { colors } from '@/styles/colors';
-import { radii, sizes, spacing, typography } from '@/styles/tokens';
+import { radii, spacing, typography } from '@/styles/tokens';
 
 import { Text } from './Text';
+
+/** The colours and the style that every text input shares. */
+export const inputProps: TextInputProps = {
+  placeholderTextColor: colors.textSecondary,
+  selectionColor: colors.accentOnDark,
+  cursorColor: colors.accent,
+};
+
+export const inputStyle: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  padding: 0,
+  fontFamily: typography.body.fontFamily,
+  fontSize: 16,
+  color: colors.text,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+};
 
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   ref?: Ref<TextInput>;
@@ -32,10 +50,8 @@ export function TextField({
         aria-label={label}
         value={value}
         onChangeText={(text) => onChangeText(truncateCharacters(text, maxCharacterCount))}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accentOnDark}
-        cursorColor={colors.accent}
-        style={styles.input}
+        style={[inputStyle, styles.input]}
+        {...inputProps}
         {...props}
       />
       {showsCounter && (
@@ -56,15 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.control,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget + spacing.sm,
-    paddingVertical: spacing.lg,
-    fontFamily: typography.body.fontFamily,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { paddingVertical: spacing.lg },
 });

@@ -50,7 +50,10 @@ export interface Formatter {
 }
 
 /** Formats numbers, distances and dates in the phone's locale and units. */
-export function createFormatter({ languageTag, distanceUnit }: Locale): Formatter {
+export function createFormatter({
+  languageTag,
+  distanceUnit,
+}: Pick<Locale, 'languageTag' | 'distanceUnit'>): Formatter {
   const integerFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 0 });
   const decimalFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};

@@ -5,7 +5,7 @@ export type RouteParameters = {
   Landing: undefined;
   /** Adds to the project `projectId`, or creates a project. */
   PhotoImport: { projectId: string } | undefined;
-  ImportSummary: { projectId: string };
+  ImportSummary: { projectId: string; unreadableCount: number };
   Timeline: { projectId: string };
   StopEditor: { projectId: string } & ({ stopId: string } | { insertIndex: number });
   Preview: { projectId: string };

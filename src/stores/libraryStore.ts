@@ -3,19 +3,21 @@ import { createStore } from 'zustand';
 import type { PhotoLibrary, PhotoPermission } from '@/services/photoLibrary/PhotoLibrary';
 
 export interface LibraryState {
-  /** Null until the first check has finished. */
-  permission: PhotoPermission | null;
+  permission: PhotoPermission;
+  /** False while Android removes the locations from the photos that it hands to the app. */
+  hasLocationAccess: boolean;
   /** Increases whenever the library or the permission may have changed. */
   revision: number;
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<void>;
 }
 
-export function createLibraryStore(photoLibrary: PhotoLibrary) {
+export async function loadLibraryStore(photoLibrary: PhotoLibrary) {
   let unsubscribe: (() => void) | null = null;
 
-  return createStore<LibraryState>((set, get) => {
-    function applyPermission(permission: PhotoPermission) {
+  const libraryStore = createStore<LibraryState>((set, get) => {
+    async function applyPermission(permission: PhotoPermission) {
+      const hasLocationAccess = await photoLibrary.hasLocationAccess();
       // On iOS a subscription without access would open the permission prompt.
       if (permission.access === 'none') {
         unsubscribe?.();
@@ -23,16 +25,20 @@ export function createLibraryStore(photoLibrary: PhotoLibrary) {
       } else {
         unsubscribe ??= photoLibrary.subscribe(() => void get().refreshPermission());
       }
-      set({ permission, revision: get().revision + 1 });
+      set({ permission, hasLocationAccess, revision: get().revision + 1 });
     }
 
     return {
-      permission: null,
+      permission: { access: 'none', canAskAgain: true },
+      hasLocationAccess: false,
       revision: 0,
       refreshPermission: async () => applyPermission(await photoLibrary.getPermission()),
       requestPermission: async () => applyPermission(await photoLibrary.requestPermission()),
     };
   });
+
+  await libraryStore.getState().refreshPermission();
+  return libraryStore;
 }
 
-export type LibraryStore = ReturnType<typeof createLibraryStore>;
+export type LibraryStore = Awaited<ReturnType<typeof loadLibraryStore>>;

@@ -3,7 +3,7 @@ import { createCachedGeocoder } from '@/services/geocoder/createCachedGeocoder';
 import type { Services } from '@/services/Services';
 
 import { createExportStore } from './exportStore';
-import { createLibraryStore } from './libraryStore';
+import { loadLibraryStore } from './libraryStore';
 import { createCachedRouter, createOfflineAwareGeocoder } from './lookups/guardedServices';
 import { startLookups } from './lookups/startLookups';
 import { loadProjectStore } from './projectStore';
@@ -21,9 +21,7 @@ export async function startApp(services: Services) {
   const projectStore = await loadProjectStore({ repository: storage.projects, createId });
   const exportStore = createExportStore({ services, storage, projectStore });
   await exportStore.getState().recoverJobs();
-  const libraryStore = createLibraryStore(photoLibrary);
-  const { refreshPermission } = libraryStore.getState();
-  await refreshPermission();
+  const libraryStore = await loadLibraryStore(photoLibrary);
 
   const geocoder = createCachedGeocoder(
     createOfflineAwareGeocoder(services.geocoder, device.isOnline),
@@ -37,7 +35,7 @@ export async function startApp(services: Services) {
     watchMissingPhotos({ projectStore, libraryStore, photoLibrary }),
     // The user can change the permission in the system settings while the app is away.
     device.isForeground.subscribe(() => {
-      if (device.isForeground.getValue()) void refreshPermission();
+      if (device.isForeground.getValue()) void libraryStore.getState().refreshPermission();
     }),
   ];
 

@@ -23,8 +23,7 @@ export function watchMissingPhotos({ projectStore, libraryStore, photoLibrary }:
     const { activeProjectId, documents, syncJourney } = projectStore.getState();
     const document = activeProjectId === null ? undefined : documents[activeProjectId];
     // Without access every photo would look deleted.
-    const access = libraryStore.getState().permission?.access ?? 'none';
-    if (!document || access === 'none') return;
+    if (!document || libraryStore.getState().permission.access === 'none') return;
 
     const missingAssetUris = new Set<string>();
     await Promise.all(

@@ -16,4 +16,6 @@ export interface Locale {
   /** BCP 47, such as `en-GB`. */
   languageTag: string;
   distanceUnit: 'km' | 'mi';
+  /** The first column of a calendar: 0 is Sunday, 1 is Monday. */
+  firstWeekday: number;
 }

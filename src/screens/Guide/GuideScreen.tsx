@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
+import { createPagingGesture } from '@/components/createPagingGesture';
 import { RouteIllustration } from '@/components/illustrations/RouteIllustration';
 import { Screen } from '@/components/Screen';
 import { ScreenFooter } from '@/components/ScreenFooter';
@@ -55,13 +56,6 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
     setStepIndex((index) => Math.max(0, Math.min(STEPS.length - 1, index + offset)));
   }
 
-  function createSwipe(direction: number, offset: number) {
-    return Gesture.Fling()
-      .direction(direction)
-      .runOnJS(true)
-      .onStart(() => changeStep(offset));
-  }
-
   const footer = (
     <ScreenFooter style={styles.footer}>
       {stepIndex > 0 && (
@@ -82,9 +76,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
 
   return (
     <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={footer}>
-      <GestureDetector
-        gesture={Gesture.Race(createSwipe(Directions.LEFT, 1), createSwipe(Directions.RIGHT, -1))}
-      >
+      <GestureDetector gesture={createPagingGesture(changeStep)}>
         <View collapsable={false} style={styles.illustration}>
           <Animated.View
             key={stepIndex}

@@ -6,10 +6,12 @@ import { useApp } from '../AppContext';
 import { describeSaveError } from '../describeSaveError';
 import type { ProjectChanges } from '../projectStore';
 
-/** Each function resolves to whether it succeeded, and reports a failure in the snackbar. */
+/** A function that resolves to whether it succeeded reports its failure in the snackbar. */
 export interface JourneyEditor {
   /** With `doneMessage`, the snackbar confirms the edit and offers Undo. */
   applyEdit(edit: JourneyEdit, doneMessage?: string): Promise<boolean>;
+  /** `applyEdit` for a caller that handles the rejection itself. */
+  saveEdit(edit: JourneyEdit, doneMessage?: string): Promise<void>;
   undoEdit(): Promise<boolean>;
   updateProject(changes: ProjectChanges): Promise<boolean>;
 }
@@ -46,6 +48,7 @@ export function useJourneyEditor(projectId: string): JourneyEditor {
 
     return {
       applyEdit: (edit, doneMessage) => reportFailure(saveEdit(edit, doneMessage)),
+      saveEdit,
       undoEdit,
       updateProject: (changes) => reportFailure(projects.updateProject(projectId, changes)),
     };

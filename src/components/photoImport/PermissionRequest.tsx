@@ -1,0 +1,43 @@
+import { useApp } from '@/stores/AppContext';
+import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
+
+import { Button } from '../Button';
+import { ImportMessage } from './ImportMessage';
+
+interface PermissionRequestProps {
+  canAskAgain: boolean;
+  onClose: () => void;
+}
+
+export function PermissionRequest({ canAskAgain, onClose }: PermissionRequestProps) {
+  const { libraryStore, snackbarStore } = useApp();
+  const openSettings = useOpenSettings();
+
+  function requestPermission() {
+    libraryStore
+      .getState()
+      .requestPermission()
+      .catch(() => snackbarStore.getState().showMessage('That didn’t work. Please try again.'));
+  }
+
+  return canAskAgain ? (
+    <ImportMessage
+      icon="image-marker-outline"
+      title="Let Milereel see your photos"
+      message="It reads where and when each one was taken, to draw your route. Your photos never leave this phone."
+      onClose={onClose}
+    >
+      <Button label="Continue" onPress={requestPermission} />
+    </ImportMessage>
+  ) : (
+    <ImportMessage
+      icon="image-lock-outline"
+      tone="warning"
+      title="Photo access is off"
+      message="Milereel builds your route from your photos, so it needs to see them. Allow access in Settings, then come back. They never leave this phone."
+      onClose={onClose}
+    >
+      <Button label="Open Settings" icon="cog-outline" onPress={openSettings} />
+    </ImportMessage>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Point } from '@/flyover/types';
+import type { Selection, SelectionStore } from '@/stores/selectionStore';
+
+import { findAssetIndex, type GridLayout, listAssetsBetween } from './gridLayout';
+
+/** Within this distance of the grid's top or bottom edge, a drag scrolls it. */
+const EDGE_HEIGHT = 64;
+const MAX_SCROLL_STEP = 14;
+
+export interface DraggedGrid {
+  layout: GridLayout;
+  viewportHeight: number;
+  getScrollOffset: () => number;
+  scrollTo: (offset: number) => void;
+}
+
+interface Drag {
+  grid: DraggedGrid;
+  anchorIndex: number;
+  currentIndex: number | null;
+  /** The selection before the drag, so that dragging back restores it. */
+  base: Selection;
+  isSelecting: boolean;
+  pointer: Point;
+}
+
+function findIndex(grid: DraggedGrid, { x, y }: Point) {
+  return findAssetIndex(grid.layout, { x, y: y + grid.getScrollOffset() });
+}
+
+function getScrollStep(pointerY: number, viewportHeight: number): number {
+  const topDepth = Math.max(0, EDGE_HEIGHT - pointerY);
+  const bottomDepth = Math.max(0, pointerY - (viewportHeight - EDGE_HEIGHT));
+  return Math.max(-1, Math.min(1, (bottomDepth - topDepth) / EDGE_HEIGHT)) * MAX_SCROLL_STEP;
+}
+
+/**
+ * Selects every photo between the first one touched and the pointer, or deselects them when the
+ * first one was selected. Points are relative to the visible part of the grid.
+ */
+export function createDragSelection(
+  selectionStore: SelectionStore,
+  onChange: (hasReachedLimit: boolean) => void,
+) {
+  const { selectAssets, deselectAssets } = selectionStore.getState();
+  let drag: Drag | null = null;
+
+  function moveDrag(pointer: Point) {
+    if (!drag) return;
+    drag.pointer = pointer;
+    const index = findIndex(drag.grid, pointer);
+    if (index === null || index === drag.currentIndex) return;
+    drag.currentIndex = index;
+    const assets = listAssetsBetween(drag.grid.layout, drag.anchorIndex, index);
+    if (drag.isSelecting) return onChange(!selectAssets(assets, drag.base));
+    deselectAssets(assets, drag.base);
+    onChange(false);
+  }
+
+  function scrollAtEdge() {
+    if (!drag) return;
+    const { layout, viewportHeight, getScrollOffset, scrollTo } = drag.grid;
+    const step = getScrollStep(drag.pointer.y, viewportHeight);
+    if (step !== 0) {
+      scrollTo(Math.max(0, Math.min(layout.height - viewportHeight, getScrollOffset() + step)));
+      moveDrag(drag.pointer);
+    }
+    requestAnimationFrame(scrollAtEdge);
+  }
+
+  function startDrag(grid: DraggedGrid, pointer: Point) {
+    const anchorIndex = findIndex(grid, pointer);
+    if (anchorIndex === null) return;
+    const base = selectionStore.getState().selection;
+    const isSelecting = !base.has(grid.layout.assets[anchorIndex]!.assetUri);
+    drag = { grid, anchorIndex, currentIndex: null, base, isSelecting, pointer };
+    moveDrag(pointer);
+    requestAnimationFrame(scrollAtEdge);
+  }
+
+  function endDrag() {
+    drag = null;
+  }
+
+  return { startDrag, moveDrag, endDrag };
+}
