@@ -20,9 +20,12 @@ const transpiledPackages = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${transpiledPackages.join('|')}))`];
 
+const moduleTransform = { '\\.mjs$': 'babel-jest' };
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper: sourceAlias,
+  transform: { '\\.[jt]sx?$': 'babel-jest', ...moduleTransform },
   transformIgnorePatterns,
 };
 
@@ -40,7 +43,8 @@ module.exports = {
       ...expoPreset,
       displayName: 'screens',
       testMatch: ['**/*.test.tsx'],
-      moduleNameMapper: { ...expoPreset.moduleNameMapper, ...sourceAlias },
+      setupFilesAfterEnv: ['<rootDir>/test/screens/setUpScreenTests.ts'],
+      transform: { ...expoPreset.transform, ...moduleTransform },
       transformIgnorePatterns,
     },
     {
