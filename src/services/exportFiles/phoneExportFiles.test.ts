@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { directoryUris, fileContents, Paths, writeFile } from '../../../test/phone/mockFileSystem';
 import { phoneExportFiles } from './phoneExportFiles';
