@@ -8,6 +8,7 @@ import type { SampleTripId } from '../sampleLibrary/sampleTrips';
 import { buildSampleDocument } from './buildSampleDocument';
 import type { DatabaseFailure, DevDatabase } from './createDevDatabase';
 import type { Fakes } from './createFakes';
+import { repeatAssets } from './repeatAssets';
 
 /** The failures of each service. A service that rejects takes an `Error`. */
 interface Failures {
@@ -54,6 +55,8 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     getLibraryState: photoLibrary.getState,
     setLibraryState: photoLibrary.setState,
     deleteAssets: photoLibrary.deleteAssets,
+    fillLibrary: (assetCount: number) =>
+      photoLibrary.setState({ assets: repeatAssets(photoLibrary.getState().assets, assetCount) }),
 
     setFailure: (...[name, failure]: FailureArguments) => services[name].setFailure(failure),
     suspendCalls: (name: ServiceName) => services[name].suspendCalls(),

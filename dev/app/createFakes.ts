@@ -1,5 +1,6 @@
 import type { Graphics } from '@/services/graphics/Graphics';
 import { createFallbackMapView } from '@/services/map/createFallbackMapView';
+import type { Locale } from '@/types';
 
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeExportFiles } from '../fakes/createFakeExportFiles';
@@ -17,6 +18,13 @@ import { loadJpeg } from './loadJpeg';
 
 export type Fakes = Awaited<ReturnType<typeof createFakes>>;
 
+function getBrowserLocale(): Locale {
+  const languageTag = navigator.language;
+  return languageTag === 'en-US'
+    ? { languageTag, distanceUnit: 'mi', firstWeekday: 0 }
+    : { languageTag, distanceUnit: 'km', firstWeekday: 1 };
+}
+
 /** The fakes, connected to the browser: real photos, drawn tiles and a downloadable MP4. */
 export async function createFakes(graphics: Graphics) {
   const drawTile = createTileRenderer();
@@ -25,9 +33,8 @@ export async function createFakes(graphics: Graphics) {
     fetchPublicJson<Town[]>(PUBLIC_FILES.towns),
   ]);
 
-  const languageTag = navigator.language;
   const device = createFakeDevice({
-    locale: { languageTag, distanceUnit: languageTag === 'en-US' ? 'mi' : 'km' },
+    locale: getBrowserLocale(),
     onOpenUrl: (url) => window.open(url, '_blank', 'noopener'),
   });
   const { isOnline } = device;

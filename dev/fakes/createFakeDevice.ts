@@ -16,7 +16,7 @@ interface FakeDeviceOptions {
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
-const DEFAULT_LOCALE: Locale = { languageTag: 'en-GB', distanceUnit: 'km' };
+const DEFAULT_LOCALE: Locale = { languageTag: 'en-GB', distanceUnit: 'km', firstWeekday: 1 };
 
 /** Failures and suspension apply to `openSettings` and `openUrl`. */
 export function createFakeDevice({ locale = DEFAULT_LOCALE, onOpenUrl }: FakeDeviceOptions = {}) {

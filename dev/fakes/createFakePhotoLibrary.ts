@@ -123,13 +123,9 @@ export function createFakePhotoLibrary({
       }
       return hasLocationAccess();
     },
-    async listAssets({ offset, limit, createdBetween }) {
+    async listAssets({ offset, limit }) {
       await recordCallOrThrow({ method: 'listAssets' });
-      const isInRange = (time: number | null) =>
-        !createdBetween ||
-        (time !== null && time >= createdBetween.from && time <= createdBetween.to);
-      return listGrantedAssets()
-        .filter(({ creationTime }) => isInRange(creationTime))
+      return [...listGrantedAssets()]
         .sort((a, b) => (b.creationTime ?? 0) - (a.creationTime ?? 0))
         .slice(offset, offset + limit)
         .map(({ assetUri, creationTime }) => ({ assetUri, creationTime }));

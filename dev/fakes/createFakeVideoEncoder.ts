@@ -32,7 +32,7 @@ export interface VideoEncoderCall {
 
 export type FakeVideoEncoder = ReturnType<typeof createFakeVideoEncoder>;
 
-const createDiscardingWriter = async (_format: VideoFormat): Promise<VideoWriter> => ({
+const createDiscardingWriter = async (): Promise<VideoWriter> => ({
   writeFrame: async () => {},
   finish: async () => new Uint8Array(1),
   cancel: async () => {},
@@ -41,7 +41,7 @@ const createDiscardingWriter = async (_format: VideoFormat): Promise<VideoWriter
 /** Counts frames and keeps the session's file in `exportFiles`. By default it encodes nothing. */
 export function createFakeVideoEncoder(
   { files, isStorageFull }: FakeExportFiles,
-  createWriter = createDiscardingWriter,
+  createWriter: (format: VideoFormat) => Promise<VideoWriter> = createDiscardingWriter,
 ) {
   const { control, recordCall } = createCallRecorder<VideoEncoderCall, VideoEncoderErrorCode>();
   const sessions: RecordedSession[] = [];

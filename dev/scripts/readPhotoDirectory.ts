@@ -1,4 +1,4 @@
-import exifr from 'exifr';
+import { parse } from 'exifr';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -24,9 +24,10 @@ function listPhotoPaths(directory: string): string[] {
 
 /** Reports what a phone's library would: signed coordinates and unparsed EXIF time tags. */
 async function readPhotoFile(filePath: string): Promise<PhotoFile> {
-  const tags: Record<string, unknown> | undefined = await exifr
-    .parse(filePath, { reviveValues: false, translateValues: false })
-    .catch((error: Error) => console.warn(`Cannot read the EXIF of ${filePath}: ${error.message}`));
+  const tags: Record<string, unknown> | undefined = await parse(filePath, {
+    reviveValues: false,
+    translateValues: false,
+  }).catch((error: Error) => console.warn(`Cannot read the EXIF of ${filePath}: ${error.message}`));
   if (!tags) return { filePath, location: null, exif: null };
 
   const { latitude, longitude, GPSLatitudeRef, GPSLongitudeRef } = tags;

@@ -20,9 +20,9 @@ const EXPO_ENVIRONMENT = {
 };
 
 function getPhotoDirectory(): string {
-  const { PHOTO_DIRECTORY, INIT_CWD = '' } = process.env;
+  if (!process.env.PHOTO_DIRECTORY) return SAMPLE_PHOTO_DIRECTORY;
   // npm runs scripts in the package's directory; INIT_CWD is where the user typed the command.
-  return PHOTO_DIRECTORY ? path.resolve(INIT_CWD, PHOTO_DIRECTORY) : SAMPLE_PHOTO_DIRECTORY;
+  return path.resolve(process.env.INIT_CWD ?? '', process.env.PHOTO_DIRECTORY);
 }
 
 function startExpo(port: number, publicDirectory: string) {

@@ -1,6 +1,6 @@
 import type { SampleStop } from '../sampleTrips';
 
-/** A short drive, for a quick export. */
+/** A drive and a boat trip, for a quick export. */
 export const LOFOTEN: SampleStop[] = [
   {
     city: 'Svolvær',
@@ -12,11 +12,11 @@ export const LOFOTEN: SampleStop[] = [
     photos: [{ scene: 'cabins', light: 'morning', shape: 'landscape' }],
   },
   {
-    city: 'Eggum',
+    city: 'Henningsvær',
     area: null,
-    spot: 'Eggum Beach',
-    lat: 68.305,
-    lon: 13.68,
+    spot: 'Henningsvær Bridge',
+    lat: 68.175,
+    lon: 14.24,
     arrivedAt: '2026-02-20T21:40+01:00',
     photos: [{ scene: 'aurora', light: 'night', shape: 'portrait' }],
   },

@@ -76,7 +76,6 @@ export const PORTUGAL: SampleStop[] = [
     arrivedAt: '2026-09-15T11:30+01:00',
     photos: [
       { scene: 'seaArch', light: 'day', shape: 'landscape' },
-      { scene: 'beach', light: 'day', shape: 'portrait' },
       { scene: 'seaArch', light: 'sunset', shape: 'portrait' },
     ],
   },
@@ -96,11 +95,11 @@ export const PORTUGAL: SampleStop[] = [
     lat: 37.017,
     lon: -7.935,
     arrivedAt: '2026-09-17T08:15+01:00',
-    photos: [{ scene: 'sailboats', light: 'morning', shape: 'landscape' }],
+    photos: [{ scene: 'beach', light: 'day', shape: 'portrait' }],
   },
   {
-    city: 'Funchal',
-    area: null,
+    city: 'Madeira',
+    area: 'Funchal',
     spot: 'Old Town',
     lat: 32.65,
     lon: -16.909,
@@ -111,8 +110,8 @@ export const PORTUGAL: SampleStop[] = [
     ],
   },
   {
-    city: 'Pico Ruivo',
-    area: null,
+    city: 'Madeira',
+    area: 'Pico Ruivo',
     spot: 'Pico Ruivo',
     lat: 32.759,
     lon: -16.943,
