@@ -34,8 +34,8 @@ async function runEvaluation(): Promise<void> {
   if (!existsSync(path)) throw new Error(`The path ${path} does not exist.`);
 
   const results = await suite.evaluateCases(path);
-  if (values.json) results.forEach(({ answer }) => console.log(JSON.stringify(answer)));
-  else console.log(formatReport(results));
+  const formatAnswers = () => results.map(({ answer }) => JSON.stringify(answer)).join('\n');
+  console.log(values.json ? formatAnswers() : formatReport(results));
 }
 
 runEvaluation().catch((error: unknown) => {

@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import { resolvePhotoMetadata } from '@/journey/metadata/resolvePhotoMetadata';
 import type { PhotoMetadata } from '@/types';
 
+import { readJsonFile } from './readJsonFile';
 import type { Check, Suite } from './Suite';
 
 const COORDINATE_TOLERANCE_DEGREES = 1e-6;
@@ -54,7 +53,7 @@ function listChecks(
 
 export const metadataSuite: Suite = {
   evaluateCases(path) {
-    const cases = casesSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+    const cases = readJsonFile(path, casesSchema);
     return cases.map(({ id, tags, expected, isAmbiguous }) => {
       // The files are unrelated, so each is resolved as a trip of its own.
       const reading = { assetUri: id, location: null, creationTime: null, exif: tags ?? null };

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import {
@@ -8,6 +6,7 @@ import {
 } from '@/services/geocoder/parseNominatimResponse';
 import type { Place } from '@/types';
 
+import { readJsonFile } from './readJsonFile';
 import type { Check, Suite } from './Suite';
 
 const casesSchema = z.array(
@@ -37,7 +36,7 @@ function checkName(metric: string, name: string | null, acceptedNames?: string[]
 
 export const placesSuite: Suite = {
   evaluateCases(path) {
-    const cases = casesSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+    const cases = readJsonFile(path, casesSchema);
     return cases.map(({ id, response, acceptedCityNames, acceptedAreaNames }) => {
       const { city = null, area = null } = parsePlace(response) ?? {};
       return {

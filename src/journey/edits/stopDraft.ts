@@ -79,6 +79,9 @@ function hasSameMarker(a: MarkerChoice | null, b: MarkerChoice | null): boolean 
 
 function applyDraftToStop(stop: Stop, draft: StopDraft): Stop {
   const { coordinates, markerOverride } = draft;
+  if (!(Math.abs(coordinates.lat) <= 90 && Number.isFinite(coordinates.lon))) {
+    throw new RangeError(`coordinates ${coordinates.lat}, ${coordinates.lon} are out of range`);
+  }
   const isMoved = !hasSameCoordinates(stop, coordinates);
   return applyChanges(stop, {
     ...getNameChanges(stop, draft),

@@ -41,7 +41,7 @@ export function simplifyRoute({ geometry, distanceM }: RoadRoute): Position[] {
   let toleranceM = Math.max(MIN_TOLERANCE_M, distanceM * TOLERANCE_PER_METRE);
   let line = simplifyLine(geometry, toleranceM);
   while (line.length > MAX_ROUTE_POINT_COUNT) {
-    toleranceM *= 2;
+    toleranceM *= 1 + line.length / MAX_ROUTE_POINT_COUNT;
     line = simplifyLine(line, toleranceM);
   }
   return line;

@@ -19,16 +19,22 @@ export function getMaxClusterCount(plan: GroupingPlan): number {
   return MAX_STOP_COUNT - plan.fixedGroups.length;
 }
 
+/** Once a visit is divided, its former times no longer say which moved photos date it. */
+function continueStop({ stop, photos: previousPhotos }: StopGroup, photos: Photo[]): Stop {
+  const isDivided = previousPhotos.some((photo) => !photos.includes(photo));
+  return isDivided ? { ...stop, arrivedAt: null, departedAt: null } : stop;
+}
+
 function createGroup(cluster: ClusterItem[], { groups, createId }: GroupingInput): StopGroup {
   const anchor = cluster.find((item) => item.isExclusive) ?? cluster.find((item) => item.isAnchor);
-  const continuedStop = anchor?.sourceStop;
+  const continuedGroup = anchor?.sourceStop ? groups[anchor.sourceStop.index] : undefined;
+  const photos = cluster.flatMap((item) => item.photos);
   const sourceIndexes = cluster.flatMap((item) => item.sourceStop?.index ?? []);
   return {
-    stop: continuedStop ?? createStop(createId(), cluster[0]!.coordinates, 'auto'),
-    photos: orderStopPhotos(
-      cluster.flatMap((item) => item.photos),
-      continuedStop ? groups[continuedStop.index]!.photos : [],
-    ),
+    stop: continuedGroup
+      ? continueStop(continuedGroup, photos)
+      : createStop(createId(), cluster[0]!.coordinates, 'auto'),
+    photos: orderStopPhotos(photos, continuedGroup?.photos ?? []),
     sourceRange:
       sourceIndexes.length === 0
         ? null

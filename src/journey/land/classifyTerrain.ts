@@ -1,7 +1,12 @@
 import type { Coordinates } from '@/types';
 
-import { getDistanceM, RADIANS_PER_DEGREE, wrapLongitude } from '../geometry/sphere';
-import { findLandmassId, isOnLand } from './landIndex';
+import {
+  getDistanceM,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+} from '../geometry/sphere';
+import { findLandmassId, isOnLand } from './landQueries';
 
 /**
  * - `land`: one landmass, if need be around a bay or gulf.
@@ -64,6 +69,17 @@ function isStrait(from: Coordinates, to: Coordinates, distanceM: number): boolea
     [from, to].every((point) => findLandmassId(point, MAX_CAUSEWAY_M) !== null) &&
     isPathOnLand(from, to, 0, MAX_STRAIT_DIRECT_WATER_SHARE) &&
     hasLandPath(from, to, maxWaterShare)
+  );
+}
+
+/** The sea is within the coastline's accuracy in some direction. */
+export function isAtShore({ lat, lon }: Coordinates): boolean {
+  const latStep = COAST_TOLERANCE_M / METRES_PER_DEGREE;
+  const lonStep = latStep / Math.cos(lat * RADIANS_PER_DEGREE);
+  return [-1, 0, 1].some((north) =>
+    [-1, 0, 1].some(
+      (east) => !isOnLand(wrapLongitude(lon + east * lonStep), lat + north * latStep),
+    ),
   );
 }
 

@@ -11,7 +11,7 @@ type LandTopology = Topology<{ land: GeometryCollection }>;
 let landPolygons: LandPolygon[] | undefined;
 
 function loadLandPolygons(): LandPolygon[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run at start-up.
+  // An import would parse the data at start-up.
   const topology = require('world-atlas/land-50m.json') as LandTopology;
   return feature(topology, topology.objects.land).features.flatMap(({ geometry }) =>
     geometry.type === 'MultiPolygon' ? (geometry.coordinates as LandPolygon[]) : [],

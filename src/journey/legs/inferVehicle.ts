@@ -1,6 +1,6 @@
 import type { Vehicle } from '@/types';
 
-import { classifyTerrain, type Terrain } from '../land/classifyTerrain';
+import { classifyTerrain, isAtShore, type Terrain } from '../land/classifyTerrain';
 import type { LegEvidence } from './legEvidence';
 
 interface FlightRule {
@@ -67,6 +67,11 @@ function isFlight({ distanceKm, minSpeedKmh }: LegEvidence, rule: FlightRule): b
   return rule.thresholds.some(([km, kmh]) => distanceKm >= km && minSpeedKmh >= kmh);
 }
 
+/** Without times, open water from one shore to another is all the evidence there is. */
+function isVoyage({ from, to, minSpeedKmh }: LegEvidence, terrain: Terrain): boolean {
+  return minSpeedKmh === null && terrain === 'sea' && isAtShore(from) && isAtShore(to);
+}
+
 function isWalk({ distanceKm, minSpeedKmh }: LegEvidence): boolean {
   if (distanceKm <= MAX_STROLL_KM) return true;
   return distanceKm <= MAX_WALK_KM && (minSpeedKmh ?? 0) <= MAX_WALK_SPEED_KMH;
@@ -85,6 +90,7 @@ function isWithinRange({ distanceKm, minSpeedKmh }: LegEvidence, vehicle: Vehicl
 export function inferVehicle(evidence: LegEvidence, defaultVehicle: Vehicle): Vehicle {
   if (evidence.distanceKm >= ALWAYS_FLIGHT_KM) return 'plane';
   const terrain = classifyTerrain(evidence.from, evidence.to);
+  if (isVoyage(evidence, terrain)) return 'boat';
   if (isFlight(evidence, FLIGHT_RULES[terrain])) return 'plane';
   if (terrain === 'sea' || terrain === 'landAndSea') return 'boat';
   if (isWalk(evidence)) return 'foot';

@@ -25,5 +25,7 @@ export function findPlaceablePhotos(journey: Journey): PlacePhotosSuggestion[] {
     const stop = takenAt === null || isMovedByUser ? null : findVisitedStop(journey.stops, takenAt);
     return stop ? { photoId: id, stopId: stop.id } : [];
   });
-  return placements.length > 0 ? [{ kind: 'placePhotos', id: 'placePhotos', placements }] : [];
+  // The id changes with a later import, so a dismissal does not hide that import's photos.
+  const lastPhotoId = placements[placements.length - 1]?.photoId;
+  return lastPhotoId ? [{ kind: 'placePhotos', id: `placePhotos:${lastPhotoId}`, placements }] : [];
 }
