@@ -1,4 +1,14 @@
-import type { Journey, JourneyContext, Leg, Photo, Project, ProjectDocument, Stop } from '@/types';
+import type {
+  AssetReading,
+  Coordinates,
+  Journey,
+  JourneyContext,
+  Leg,
+  Photo,
+  Project,
+  ProjectDocument,
+  Stop,
+} from '@/types';
 
 export const LISBON = { lat: 38.7223, lon: -9.1393 };
 export const PORTO = { lat: 41.1579, lon: -8.6291 };
@@ -119,4 +129,29 @@ export function buildDocument(
   projectOverrides: Partial<Project> = {},
 ): ProjectDocument {
   return { project: buildProject(projectOverrides), journey: buildJourneyFromStops(outlines) };
+}
+
+/** A library photo with the library's own location and time, and no EXIF. */
+export function buildAsset(
+  id: string,
+  coordinates: Coordinates | null,
+  creationTime: number | null = TRIP_START,
+): AssetReading {
+  const location = coordinates && { latitude: coordinates.lat, longitude: coordinates.lon };
+  return { assetUri: `asset://${id}`, location, creationTime, exif: null };
+}
+
+/** `count` photos of one visit, a minute apart, on day `dayIndex` of the trip. */
+export function buildVisit(
+  coordinates: Coordinates | null,
+  dayIndex: number,
+  count: number,
+): AssetReading[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildAsset(
+      `day-${dayIndex}-${index}`,
+      coordinates,
+      TRIP_START + dayIndex * 86_400_000 + index * 60_000,
+    ),
+  );
 }

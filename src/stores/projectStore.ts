@@ -2,7 +2,6 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
 import { buildJourney } from '@/journey/buildJourney';
-import { toProjectRow, toProjectSummary } from '@/services/storage/projectRow';
 import type { ProjectRepository } from '@/services/storage/Storage';
 import type {
   Journey,
@@ -78,14 +77,13 @@ export async function loadProjectStore({ repository, createId }: ProjectStoreOpt
       const document = applyDefaultTitle(draft);
       const { id } = document.project;
       const { documents, undoStacks, summaries } = get();
-      await repository.saveDocument(document, documents[id] ?? null);
+      const summary = await repository.saveDocument(document, documents[id] ?? null);
       set({
         documents: { ...documents, [id]: document },
         undoStacks: undoStack ? { ...undoStacks, [id]: undoStack } : undoStacks,
-        summaries: [
-          toProjectSummary(toProjectRow(document)),
-          ...summaries.filter((summary) => summary.id !== id),
-        ].sort((first, second) => second.updatedAt - first.updatedAt),
+        summaries: [summary, ...summaries.filter((other) => other.id !== id)].sort(
+          (first, second) => second.updatedAt - first.updatedAt,
+        ),
       });
     }
 
