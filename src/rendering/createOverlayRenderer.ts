@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { FrameState } from '@/flyover/types';
+import type { FrameState, Rectangle } from '@/flyover/types';
 import { getJourneyTotals } from '@/journey/totals';
 
 import { createResourceScope } from './createResourceScope';
@@ -8,8 +8,9 @@ import { buildCredit } from './overlay/buildCredit';
 import { buildTitle } from './overlay/buildTitle';
 import { buildTotals } from './overlay/buildTotals';
 import { createBannerLayer } from './overlay/createBannerLayer';
+import { createCardPainter, getCardInterior } from './overlay/createCardPainter';
 import { createPainter } from './overlay/createPainter';
-import { createPhotoLayer } from './overlay/createPhotoLayer';
+import { createStackPlacer } from './overlay/createStackPlacer';
 import { getFade } from './overlay/easing';
 import { OVERLAY_LAYOUTS } from './overlay/overlayLayout';
 import type { OverlayContext, OverlayOptions } from './overlay/types';
@@ -22,6 +23,8 @@ const CLOSING_TITLE_DELAY_SECONDS = 0.4;
 export interface OverlayRenderer {
   /** Draws what is fixed to the screen, in the points of the plan's `FrameLayout`. */
   drawOverlay(canvas: SkCanvas, state: FrameState, getPhotoImage: PhotoImageLookup): void;
+  /** An area where a photo hides the map in this frame. */
+  findCoveredArea(state: FrameState, getPhotoImage: PhotoImageLookup): Rectangle | null;
   dispose(): void;
 }
 
@@ -41,27 +44,39 @@ export function createOverlayRenderer(options: OverlayOptions): OverlayRenderer 
   const drawClosingTitle = buildTitle(context, scope, layout.closing);
   const drawTotals = buildTotals(context, scope);
   const drawCredit = buildCredit(context, scope);
-  const drawPhotos = createPhotoLayer(context, scope);
+  const drawCards = createCardPainter(skia, scope, context.painter);
+  const placeCards = createStackPlacer(context, scope);
   const { drawBanner, getBanner } = createBannerLayer(context, scope);
+
+  function listStackCards(
+    { segmentIndex, timeSeconds }: FrameState,
+    getPhotoImage: PhotoImageLookup,
+  ) {
+    const segment = plan.segments[segmentIndex]!;
+    if (segment.kind !== 'dwell') return [];
+    return placeCards(segment, getBanner(segmentIndex)!.bounds, timeSeconds, getPhotoImage);
+  }
 
   return {
     drawOverlay(canvas, state, getPhotoImage) {
-      const { segmentIndex, timeSeconds } = state;
-      const segment = plan.segments[segmentIndex]!;
-      const elapsedSeconds = timeSeconds - segment.startSeconds;
+      const segment = plan.segments[state.segmentIndex]!;
+      const elapsedSeconds = state.timeSeconds - segment.startSeconds;
       if (segment.kind === 'opening') {
         // The title is whole in the first frame, which is the video's thumbnail.
-        const opacity = getFade(segment.endSeconds - timeSeconds, 0, TITLE_FADE_SECONDS);
+        const opacity = getFade(segment.endSeconds - state.timeSeconds, 0, TITLE_FADE_SECONDS);
         drawOpeningTitle(canvas, { opacity, elapsedSeconds }, getPhotoImage);
       } else if (segment.kind === 'closing') {
         const opacity = getFade(elapsedSeconds, CLOSING_TITLE_DELAY_SECONDS, TITLE_FADE_SECONDS);
         drawClosingTitle(canvas, { opacity, elapsedSeconds }, getPhotoImage);
         drawTotals(canvas, elapsedSeconds);
-      } else if (segment.kind === 'dwell') {
-        drawPhotos(canvas, segment, getBanner(segmentIndex)!.bounds, timeSeconds, getPhotoImage);
       }
+      drawCards(canvas, listStackCards(state, getPhotoImage));
       drawBanner(canvas, state);
       drawCredit(canvas);
+    },
+    findCoveredArea(state, getPhotoImage) {
+      const opaqueCard = listStackCards(state, getPhotoImage).find((card) => card.opacity === 1);
+      return opaqueCard ? getCardInterior(opaqueCard) : null;
     },
     dispose: scope.dispose,
   };

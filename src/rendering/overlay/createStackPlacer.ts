@@ -1,21 +1,20 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import type { DwellSegment, Rectangle } from '@/flyover/types';
 
 import { createResourceCache } from '../createResourceCache';
 import type { ResourceScope } from '../createResourceScope';
 import type { PhotoImageLookup } from '../types';
-import { createCardPainter } from './createCardPainter';
+import type { Card } from './createCardPainter';
 import { countLandedCards, placeStackCards } from './placeStackCards';
 import { renderPostcard } from './renderPostcard';
 import type { OverlayContext } from './types';
 
 const BANNER_GAP = 6;
 
-/** The stack of cards at a stop. */
-export function createPhotoLayer(context: OverlayContext, scope: ResourceScope) {
+/** Returns a function that places the stack of cards at a stop. */
+export function createStackPlacer(context: OverlayContext, scope: ResourceScope) {
   const { photoArea, bannerArea } = context.layout;
-  const drawCards = createCardPainter(context.skia, scope, context.painter);
   const postcards = scope.add(createResourceCache<SkImage>(1));
 
   function getFreeArea(bannerBounds: Rectangle): Rectangle {
@@ -31,18 +30,17 @@ export function createPhotoLayer(context: OverlayContext, scope: ResourceScope) 
     );
   }
 
-  return function drawPhotos(
-    canvas: SkCanvas,
+  return function placeCards(
     dwell: DwellSegment,
     bannerBounds: Rectangle,
     timeSeconds: number,
     getPhotoImage: PhotoImageLookup,
-  ) {
+  ): Card[] {
     const landedUris = dwell.assetUris.slice(0, countLandedCards(dwell, timeSeconds));
     const images =
       dwell.assetUris.length > 0
         ? landedUris.map((assetUri) => getPhotoImage(assetUri))
         : [getPostcard(dwell.stopIndex)];
-    drawCards(canvas, placeStackCards(dwell, images, getFreeArea(bannerBounds), timeSeconds));
+    return placeStackCards(dwell, images, getFreeArea(bannerBounds), timeSeconds);
   };
 }
