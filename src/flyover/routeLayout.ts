@@ -6,21 +6,24 @@ function unwrapLongitude(lon: number, previousLon: number): number {
   return lon + 360 * Math.round((previousLon - lon) / 360);
 }
 
-/** Returns `geometry` itself when no longitude changes, which is the usual case. */
+/** Geometry is immutable. A stable result also keeps the measurements that are cached for it. */
+const unwrappedGeometries = new WeakMap<Position[], Position[]>();
+
+/** Unchanged positions are shared with `geometry`. */
 export function unwrapGeometry(geometry: Position[], startLon: number): Position[] {
   let previousLon = startLon;
-  const isContinuous = geometry.every((position) => {
-    const delta = position[0] - previousLon;
-    previousLon = position[0];
-    return delta >= -180 && delta <= 180;
-  });
-  if (isContinuous) return geometry;
-
-  previousLon = startLon;
   return geometry.map((position) => {
     previousLon = unwrapLongitude(position[0], previousLon);
-    return [previousLon, position[1]];
+    return previousLon === position[0] ? position : [previousLon, position[1]];
   });
+}
+
+function getLegPositions(geometry: Position[], startLon: number): Position[] {
+  const cachedPositions = unwrappedGeometries.get(geometry);
+  if (cachedPositions && Math.abs(cachedPositions[0]![0] - startLon) < 180) return cachedPositions;
+  const positions = unwrapGeometry(geometry, startLon);
+  unwrappedGeometries.set(geometry, positions);
+  return positions;
 }
 
 export function buildRouteLayout({ stops, legs }: Journey): RouteLayout {
@@ -32,7 +35,7 @@ export function buildRouteLayout({ stops, legs }: Journey): RouteLayout {
     stopPositions.push([stopLon, stop.lat]);
     const leg = legs[stopIndex];
     if (!leg) return;
-    const positions = unwrapGeometry(leg.geometry, stopLon);
+    const positions = getLegPositions(leg.geometry, stopLon);
     legPositions.push(positions);
     previousLon = positions[positions.length - 1]![0];
   });
