@@ -14,7 +14,7 @@ const MAX_SUBDIVISION_DEPTH = 8;
 const MIN_ANTIPODE_DISTANCE_M = Math.PI * EARTH_RADIUS_M - 1000;
 
 /** Maps 0..1 to the points of the shortest path. */
-export function createGreatCircleInterpolator(
+function createGreatCircleInterpolator(
   from: Coordinates,
   to: Coordinates,
 ): (fraction: number) => Position {

@@ -1,4 +1,4 @@
-import { type GroupingLevel, MAX_STOP_COUNT, type Photo } from '@/types';
+import { type GroupingLevel, MAX_STOP_COUNT, type Photo, type Stop } from '@/types';
 
 import { JourneyLimitError } from '../JourneyLimitError';
 import { type ClusterItem, clusterItems, clusterItemsToFit, GROUPING_LIMITS } from './clusterItems';

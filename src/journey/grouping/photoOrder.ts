@@ -20,7 +20,7 @@ export function sortPhotosByTime(photos: Photo[]): TimedPhoto[] {
 }
 
 /** Time order, except that the photos that play come first and are spread over the visit. */
-export function spreadPhotos(photos: Photo[]): Photo[] {
+function spreadPhotos(photos: Photo[]): Photo[] {
   const timedPhotos = sortPhotosByTime(photos);
   const sortedPhotos = timedPhotos.map(({ photo }) => photo);
   if (photos.length <= MAX_PLAYED_PHOTO_COUNT) return sortedPhotos;
