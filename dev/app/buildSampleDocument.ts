@@ -8,7 +8,7 @@ import {
   listRouteRequests,
 } from '@/journey/edits/lookups';
 import { resolvePhotoMetadata } from '@/journey/metadata/resolvePhotoMetadata';
-import { getDefaultTitle } from '@/journey/naming/defaultTitle';
+import { applyDefaultTitle, createEmptyProject } from '@/stores/projectUpdates';
 import { type AssetReading, DEFAULT_SETTINGS, type ProjectDocument } from '@/types';
 
 import { createFakeGeocoder } from '../fakes/createFakeGeocoder';
@@ -20,10 +20,9 @@ export async function buildSampleDocument(
   tripId: SampleTripId,
   assets: AssetReading[],
 ): Promise<ProjectDocument> {
-  const now = Date.now();
   const { defaultVehicle } = DEFAULT_SETTINGS;
   const readings = assets.filter(({ assetUri }) => assetUri.startsWith(`/photos/${tripId}-`));
-  const photos = resolvePhotoMetadata(readings, { now });
+  const photos = resolvePhotoMetadata(readings, { now: Date.now() });
   let journey = buildJourney(photos, 'area', { createId: randomUUID, defaultVehicle });
 
   const geocoder = createFakeGeocoder({ places: SAMPLE_PLACES });
@@ -37,20 +36,5 @@ export async function buildSampleDocument(
     journey = applyRouteResult(journey, request, result);
   }
 
-  return {
-    journey,
-    project: {
-      id: tripId,
-      title: getDefaultTitle(journey.stops),
-      isTitleSetByUser: false,
-      createdAt: now,
-      updatedAt: now,
-      markerStyle: 'curated',
-      emoji: null,
-      mapTheme: 'light',
-      defaultVehicle,
-      lastExportOrientation: null,
-      keepsOfflineMaps: false,
-    },
-  };
+  return applyDefaultTitle({ project: createEmptyProject(tripId, defaultVehicle), journey });
 }

@@ -24,7 +24,7 @@ export function createDevDatabase() {
     const { projects } = storage;
     const saveDocument: typeof projects.saveDocument = async (document, previous) => {
       await checkFailure('saveDocument');
-      await projects.saveDocument(document, previous);
+      return projects.saveDocument(document, previous);
     };
     return { ...storage, projects: { ...projects, saveDocument } };
   }

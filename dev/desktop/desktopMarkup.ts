@@ -3,7 +3,7 @@ import { colors } from '@/styles/colors';
 export const DESKTOP_MARKUP = `
 <style>
   body {
-    display: flex; align-items: center; justify-content: center; gap: 48px; margin: 0;
+    display: flex; align-items: center; justify-content: safe center; gap: 48px; margin: 0; overflow-x: auto;
     background: ${colors.track}; color: ${colors.text}; font: 500 14px system-ui, sans-serif;
   }
   iframe {

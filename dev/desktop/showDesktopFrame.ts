@@ -27,7 +27,7 @@ export function showDesktopFrame() {
 
   function fitPhone() {
     const scale = Math.min(1, window.innerHeight / (phone.offsetHeight + 32));
-    phone.style.scale = String(scale);
+    phone.style.transform = `scale(${scale})`;
   }
 
   permissionSelect.addEventListener('change', () =>
