@@ -28,8 +28,6 @@ import {
 
 import { LISBON, MADRID, PORTO, TRIP_START } from './builders';
 
-export { createJourneyArbitrary } from './flyoverArbitraries';
-
 const FIJI = { lat: -16.8, lon: 179.995 };
 const HOUR_MS = 3_600_000;
 

@@ -1,8 +1,9 @@
 import type { Journey, Orientation } from '@/types';
 
 import { buildTiming } from './buildTiming';
+import type { CameraTrack } from './camera/cameraTrack';
 import { buildFramings } from './camera/framing';
-import { type CameraTrack, solveCamera } from './camera/solveCamera';
+import { solveCamera } from './camera/solveCamera';
 import { buildStoryboard } from './camera/storyboard';
 import { buildTargetZooms } from './camera/zoomKeyframes';
 import { buildMovePath, type MovePath } from './movePath';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import type { Journey } from '@/types';
 
 import { buildJourneyFromStops, type StopOutline } from '../../test/builders';
-import { createJourneyArbitrary } from '../../test/journeyArbitraries';
+import { createJourneyArbitrary } from '../../test/flyoverArbitraries';
 import { buildTiming, getFrameCount } from './buildTiming';
 import type { Segment } from './types';
 

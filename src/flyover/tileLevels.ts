@@ -1,10 +1,11 @@
-import type { CameraTrack } from './camera/solveCamera';
+import type { CameraTrack } from './camera/cameraTrack';
 import { dilateSignal, erodeSignal, limitSlope, SAMPLE_RATE } from './signal';
 
 /** Tiles are drawn at 0.84 to 1.68 times their size, so their labels stay readable and sharp. */
 const LEVEL_BIAS = 0.25;
 /** Points per second above which motion hides the detail that a coarser level lacks. */
 const FAST_PAN_SPEED = 800;
+const FAST_PAN_ZOOM_OFFSET = 0.5;
 /** Whole samples, so that a fade ends exactly on a level; 0.2 s keeps up with the fastest zoom. */
 const FADE_SAMPLE_COUNT = 6;
 /** A finer level is skipped when it would show for less than twice this many samples. */
@@ -18,7 +19,7 @@ export function getRestingTileLevel(zoom: number): number {
 export function buildTileLevels({ zooms, panSpeeds }: CameraTrack): number[] {
   const restingLevels = zooms.map(getRestingTileLevel);
   const finestLevels = zooms.map((zoom, index) =>
-    getRestingTileLevel(panSpeeds[index]! > FAST_PAN_SPEED ? zoom - 0.5 : zoom),
+    getRestingTileLevel(panSpeeds[index]! > FAST_PAN_SPEED ? zoom - FAST_PAN_ZOOM_OFFSET : zoom),
   );
   const heldLevels = dilateSignal(erodeSignal(finestLevels, HOLD_RADIUS), HOLD_RADIUS);
   // Counting in fade steps keeps the arithmetic in integers. Two levels too coarse would blur.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildJourneyFromStops, LISBON, MADRID, PORTO } from '../../test/builders';
-import { createJourneyArbitrary } from '../../test/journeyArbitraries';
+import { createJourneyArbitrary } from '../../test/flyoverArbitraries';
 import { buildSchedule, type Schedule } from './buildSchedule';
 import { getFrameCount } from './buildTiming';
 import { FRAME_LAYOUTS } from './frameLayout';

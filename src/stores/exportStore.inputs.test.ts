@@ -1,19 +1,11 @@
 import { applyNameResult, listNameRequests } from '@/journey/edits/lookups';
-import type { Graphics } from '@/services/graphics/Graphics';
 
 import { buildDocument, LISBON, PORTO } from '../../test/builders';
 import { createExportFixture } from '../../test/createExportFixture';
-import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-
-let graphics: Graphics;
-
-beforeAll(async () => {
-  graphics = await createNodeGraphics();
-});
 
 describe('pending names', () => {
   const createPendingFixture = () =>
-    createExportFixture(graphics, buildDocument([LISBON, { ...PORTO, nameSource: 'pending' }]));
+    createExportFixture(buildDocument([LISBON, { ...PORTO, nameSource: 'pending' }]));
 
   async function startWaiting() {
     const fixture = await createPendingFixture();
@@ -56,18 +48,18 @@ describe('pending names', () => {
   });
 
   it('are not awaited offline', async () => {
-    const { device, store, startExport } = await createPendingFixture();
+    const { device, startExport, waitForStep } = await createPendingFixture();
     device.isOnline.setValue(false);
 
-    await startExport();
+    void startExport();
 
-    expect(store.getState().job?.status).toBe('done');
+    expect(await waitForStep('tiles')).toMatchObject({ progress: 0 });
   });
 });
 
 describe('photos', () => {
   const createPhotoFixture = () =>
-    createExportFixture(graphics, buildDocument([{ ...LISBON, photoCount: 6 }, PORTO]));
+    createExportFixture(buildDocument([{ ...LISBON, photoCount: 6 }, PORTO]));
   const listLoadedAssetUris = ({ calls }: { calls: object[] }) =>
     calls.flatMap((call) => ('assetUri' in call ? [call.assetUri] : []));
 
@@ -94,7 +86,7 @@ describe('photos', () => {
   });
 
   it('that cannot be loaded are reported before rendering', async () => {
-    const { photoLibrary, startExport, waitForStep } = await createExportFixture(graphics);
+    const { photoLibrary, startExport, waitForStep } = await createExportFixture();
     photoLibrary.setFailure(new Error('The original is in the cloud'));
 
     void startExport();
@@ -107,7 +99,7 @@ describe('photos', () => {
 
 describe('missing tiles', () => {
   async function startWithoutTiles() {
-    const fixture = await createExportFixture(graphics);
+    const fixture = await createExportFixture();
     fixture.tileSource.setFailure('offline');
     const completion = fixture.startExport();
     await fixture.waitForStep('warning');

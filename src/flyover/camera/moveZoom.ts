@@ -4,12 +4,12 @@ import { clamp } from '../interpolation';
 import { getZoomForWorldSize } from '../mercator';
 import type { MovePath } from '../movePath';
 
-export interface ZoomRange {
+interface ZoomRange {
   min: number;
   max: number;
 }
 
-export const ZOOM_RANGES: Record<Vehicle, ZoomRange> = {
+const ZOOM_RANGES: Record<Vehicle, ZoomRange> = {
   plane: { min: 2, max: 5 },
   train: { min: 5, max: 9 },
   boat: { min: 5, max: 9 },

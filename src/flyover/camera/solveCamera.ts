@@ -2,6 +2,7 @@ import { FRAME_SHORT_SIDE_POINTS } from '../frameLayout';
 import { getWorldSize, getZoomForWorldSize } from '../mercator';
 import { blurSignal, erodeSignal, limitSlope, SAMPLE_RATE } from '../signal';
 import type { Size } from '../types';
+import { buildTrack, type CameraTrack } from './cameraTrack';
 import type { Framing } from './framing';
 
 /** The limits are 2 short sides and 5 levels a second. The margin covers frames between samples. */
@@ -9,19 +10,13 @@ const MAX_PAN_SPEED = 1.95 * FRAME_SHORT_SIDE_POINTS;
 const MAX_ZOOM_STEP = 4.7 / SAMPLE_RATE;
 /** A sample that pans too fast is corrected to this speed, so that few passes are needed. */
 const CORRECTED_PAN_SPEED = 0.95 * MAX_PAN_SPEED;
-const MAX_PASS_COUNT = 50;
+/** Below this, zooming out would gain little, so the zoom is slowed instead. */
+const NEGLIGIBLE_FOCUS_SPEED = MAX_PAN_SPEED / 4;
+/** Each pass cuts a cause by at least 5%. Random trips need at most 10; this only bounds the loop. */
+const MAX_PASS_COUNT = 100;
 /** Samples over which a change of zoom speed is spread, before and after. */
 const SMOOTHING_RADIUS = 6;
 const SUBJECT_MARGIN_POINTS = 56;
-const EDGE_BRAKING_POINTS = 40;
-
-/** The camera's signals: its centre in world units, its zoom, and points per second of pan. */
-export interface CameraTrack {
-  xs: number[];
-  ys: number[];
-  zooms: number[];
-  panSpeeds: number[];
-}
 
 /** The highest zoom at which the subject stays inside the viewport's margin. */
 function getMaxSubjectZoom({ subject, focus, anchor }: Framing, viewport: Size): number {
@@ -37,34 +32,11 @@ function getMaxSubjectZoom({ subject, focus, anchor }: Framing, viewport: Size):
   );
 }
 
-/** Keeps the viewport between the world's top and bottom edges, and brakes before it meets one. */
-function constrainCentreY(y: number, worldSize: number, viewport: Size): number {
-  const maxOffset = 0.5 - viewport.height / 2 / worldSize;
-  const brakingLength = Math.min(EDGE_BRAKING_POINTS / worldSize, maxOffset);
-  const excess = Math.abs(y - 0.5) - (maxOffset - brakingLength);
-  if (excess <= 0) return y;
-  const remainder = Math.max(0, 2 * brakingLength - excess);
-  const gap = remainder > 0 ? remainder ** 2 / (4 * brakingLength) : 0;
-  return 0.5 + Math.sign(y - 0.5) * (maxOffset - gap);
-}
-
-function buildTrack(framings: Framing[], zooms: number[], viewport: Size): CameraTrack {
-  const xs: number[] = [];
-  const ys: number[] = [];
-  const panSpeeds: number[] = [];
-  let previousWorldSize = 0;
-  framings.forEach(({ focus, anchor }, index) => {
-    const worldSize = getWorldSize(zooms[index]!);
-    const x = focus.x - (anchor.x - viewport.width / 2) / worldSize;
-    const freeY = focus.y - (anchor.y - viewport.height / 2) / worldSize;
-    const y = constrainCentreY(freeY, worldSize, viewport);
-    const distance = index === 0 ? 0 : Math.hypot(x - xs[index - 1]!, y - ys[index - 1]!);
-    xs.push(x);
-    ys.push(y);
-    panSpeeds.push(distance * Math.max(worldSize, previousWorldSize) * SAMPLE_RATE);
-    previousWorldSize = worldSize;
-  });
-  return { xs, ys, zooms, panSpeeds };
+/** Points per second at which the focus reaches sample `index`. */
+function getFocusSpeed(framings: Framing[], index: number, zoom: number): number {
+  const from = framings[index - 1]!.focus;
+  const to = framings[index]!.focus;
+  return Math.hypot(to.x - from.x, to.y - from.y) * getWorldSize(zoom) * SAMPLE_RATE;
 }
 
 /**
@@ -94,13 +66,7 @@ export function solveCamera(framings: Framing[], targetZooms: number[], viewport
     panSpeeds.forEach((panSpeed, index) => {
       if (panSpeed <= MAX_PAN_SPEED) return;
       const scale = CORRECTED_PAN_SPEED / panSpeed;
-      const { focus } = framings[index]!;
-      const previousFocus = framings[index - 1]!.focus;
-      const focusSpeed =
-        Math.hypot(focus.x - previousFocus.x, focus.y - previousFocus.y) *
-        getWorldSize(zooms[index]!) *
-        SAMPLE_RATE;
-      if (focusSpeed > MAX_PAN_SPEED / 4) {
+      if (getFocusSpeed(framings, index, zooms[index]!) > NEGLIGIBLE_FOCUS_SPEED) {
         ceilings[index] = zooms[index]! + Math.log2(scale);
         return;
       }

@@ -5,7 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { formatClock } from '@/formatting/text';
 import type { ExportResult } from '@/services/export/runExport';
-import { useApp } from '@/stores/AppContext';
+import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
 import { spacing } from '@/styles/tokens';
 import type { ExportJob, Orientation, ProjectDocument } from '@/types';
 
@@ -33,11 +33,10 @@ interface ExportDoneProps {
 
 export function ExportDone(props: ExportDoneProps) {
   const { document, job, result, onDelivered, onExportAgain, onBack } = props;
-  const { device } = useApp().services;
   const delivery = useVideoDelivery(result.outputUri, onDelivered);
   const { isSaved, problem } = delivery;
   const otherOrientation = job.orientation === 'vertical' ? 'horizontal' : 'vertical';
-  const settingsAction = { label: 'Open Settings', onPress: () => void device.openSettings() };
+  const settingsAction = { label: 'Open Settings', onPress: useOpenSettings() };
 
   return (
     <ExportLayout

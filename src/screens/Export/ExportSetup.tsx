@@ -55,7 +55,7 @@ export function ExportSetup({
         <Button
           label="Export video"
           variant="accent"
-          onPress={() => startExport({ projectId: project.id, orientation, fps })}
+          onPress={() => void startExport({ projectId: project.id, orientation, fps })}
         />
       }
     >

@@ -64,7 +64,7 @@ export function ExportStopped({ document, job, onBack }: ExportStoppedProps) {
       {...describeStoppedJob(job, document.journey)}
       poster={<Poster document={document} orientation={orientation} />}
       actions={[
-        { label: 'Retry', onPress: () => startExport({ projectId, orientation, fps }) },
+        { label: 'Retry', onPress: () => void startExport({ projectId, orientation, fps }) },
         { label: 'Change settings', onPress: dismissJob },
       ]}
       onBack={onBack}

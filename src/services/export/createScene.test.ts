@@ -5,8 +5,8 @@ import { PHOTO_SIZE_PX } from '@/rendering/photoUsage';
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { createFakeTileSource } from '../../../dev/fakes/createFakeTileSource';
 import { buildDocument } from '../../../test/builders';
-import { encodeSolidImage } from '../../../test/createExportFixture';
 import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
+import { encodeSolidImage } from '../../../test/graphics/encodeSolidImage';
 import { createScene } from './createScene';
 
 it('holds less than 150 MB of decoded images throughout a long trip', async () => {

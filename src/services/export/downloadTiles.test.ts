@@ -1,6 +1,6 @@
 import { createFakeTileSource } from '../../../dev/fakes/createFakeTileSource';
-import { encodeSolidImage } from '../../../test/createExportFixture';
 import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
+import { encodeSolidImage } from '../../../test/graphics/encodeSolidImage';
 import { downloadTiles } from './downloadTiles';
 
 const TILES = Array.from({ length: 40 }, (_, x) => ({ z: 8, x, y: 0 }));

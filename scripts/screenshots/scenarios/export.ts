@@ -1,0 +1,147 @@
+import type { Page } from 'playwright-core';
+
+import { openExport, pressButton, waitForVideo } from '../../../test/e2e/support/exportSteps';
+import type { Scenario } from '../Scenario';
+
+/** Lets a poster's tiles load. */
+const SETTLE_MS = 2500;
+const STEP_TIMEOUT_MS = 180_000;
+
+async function waitForState(page: Page, text: string | RegExp) {
+  await page.getByText(text).first().waitFor({ timeout: STEP_TIMEOUT_MS });
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'setup',
+    options: { projects: ['portugal'] },
+    async run({ page, controls, rotate, capture }) {
+      await openExport(page);
+      await waitForState(page, 'Frame rate');
+      await capture('export-setup');
+      await rotate();
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('export-setup-landscape');
+      await rotate();
+      await controls.suspendCalls('tileSource');
+      await page.getByRole('switch').click();
+      await waitForState(page, 'Saving the maps');
+      await capture('export-saving-offline-maps');
+    },
+  },
+  {
+    name: 'small-phone',
+    options: {
+      projects: ['greece'],
+      viewport: { width: 320, height: 568 },
+      setUp: (controls) => controls.setMaxFrameRate(30),
+    },
+    async run({ page, controls, capture }) {
+      await openExport(page);
+      await waitForState(page, 'Frame rate');
+      await capture('export-setup-small');
+      await controls.setStorageFull(true);
+      await pressButton(page, 'Export video');
+      await waitForState(page, 'Not enough space');
+      await capture('export-storage-full-small');
+    },
+  },
+  {
+    name: 'preparation',
+    options: {
+      permission: 'full',
+      async setUp(controls) {
+        const document = await controls.buildSampleDocument('greece');
+        document.journey.stops[2]!.nameSource = 'pending';
+        await controls.saveDocument(document);
+        await controls.suspendCalls('geocoder');
+      },
+    },
+    async run({ page, controls, rotate, capture }) {
+      await openExport(page);
+      await pressButton(page, 'Export video');
+      await waitForState(page, 'Finding names and roads');
+      await capture('export-waiting-for-names');
+      await controls.suspendCalls('tileSource');
+      await pressButton(page, 'Export now');
+      await waitForState(page, 'Getting the map');
+      await capture('export-getting-map');
+      await controls.setFailure('tileSource', 'offline');
+      await controls.resumeCalls('tileSource');
+      await waitForState(page, 'Export anyway');
+      await capture('export-missing-tiles');
+      await controls.setFailure('tileSource', null);
+      await rotate();
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('export-missing-tiles-landscape');
+    },
+  },
+  {
+    name: 'faults',
+    options: { projects: ['lofoten'] },
+    async run({ page, controls, capture }) {
+      await openExport(page);
+      await controls.setStorageFull(true);
+      await pressButton(page, 'Export video');
+      await waitForState(page, 'Not enough space');
+      await capture('export-storage-full');
+      await controls.setStorageFull(false);
+      await controls.suspendCalls('photoLibrary');
+      await pressButton(page, 'Retry');
+      await pressButton(page, 'Cancel');
+      await waitForState(page, 'Export cancelled');
+      await capture('export-cancelled');
+      await pressButton(page, 'Retry');
+      await controls.setForeground(false);
+      await controls.setForeground(true);
+      await waitForState(page, 'The export was interrupted');
+      await capture('export-interrupted');
+      await controls.resumeCalls('photoLibrary');
+      await controls.setFailure('photoLibrary', new Error('The original is in the cloud'));
+      await controls.setFailure('videoEncoder', 'failed');
+      await pressButton(page, 'Retry');
+      await waitForState(page, 'Some photos didn’t load');
+      await capture('export-unavailable-photos');
+      await pressButton(page, 'Export anyway');
+      await waitForState(page, 'We couldn’t make the video');
+      await capture('export-encoder-failed');
+    },
+  },
+  {
+    name: 'job',
+    options: { projects: ['lofoten'] },
+    async run({ page, controls, rotate, capture }) {
+      await openExport(page);
+      await pressButton(page, 'Export video');
+      await waitForState(page, /On the way to/);
+      await controls.suspendCalls('videoEncoder');
+      await capture('export-rendering');
+      await pressButton(page, 'Back');
+      await capture('export-leave-prompt');
+      await pressButton(page, 'Keep going');
+      await rotate();
+      await controls.resumeCalls('videoEncoder');
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('export-rendering-landscape');
+      await waitForVideo(page);
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('export-done-landscape');
+      await rotate();
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('export-done');
+      await controls.setLibraryState({ saveResult: 'denied' });
+      await pressButton(page, 'Save to Photos');
+      await waitForState(page, 'Open Settings');
+      await capture('export-save-denied');
+      await controls.setFailure('exportFiles', new Error('No share target'));
+      await pressButton(page, 'Share');
+      await waitForState(page, 'We couldn’t share the video');
+      await capture('export-share-failed');
+      await controls.setLibraryState({ saveResult: 'saved' });
+      await pressButton(page, 'Save to Photos');
+      await waitForState(page, 'Saved to Photos');
+      await capture('export-saved');
+    },
+  },
+];
