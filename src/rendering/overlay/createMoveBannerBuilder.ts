@@ -16,6 +16,7 @@ const TRAILING_PADDING = 22;
 const BADGE_SIZE = { width: 48, height: 48 };
 const TEXT_INSET = PADDING + BADGE_SIZE.width + 14;
 const MAX_HEADING_HEIGHT = 60;
+const DETAIL_HEIGHT = 22;
 
 /** Returns the builder of a move's banner: the vehicle, the destination, the day and the distance. */
 export function createMoveBannerBuilder(context: OverlayContext, sharedScope: ResourceScope) {
@@ -58,14 +59,14 @@ export function createMoveBannerBuilder(context: OverlayContext, sharedScope: Re
 
     const bounds = placeBanner(layout, {
       width: TEXT_INSET + Math.max(heading.width, detailWidth) + TRAILING_PADDING,
-      height: heading.height + day.height + 2 * PADDING + 2,
+      height: heading.height + DETAIL_HEIGHT + 2 * PADDING,
     });
     const badgeCentre = {
       x: bounds.x + PADDING + BADGE_SIZE.width / 2,
       y: bounds.y + bounds.height / 2,
     };
     const textLeft = bounds.x + TEXT_INSET;
-    const detailTop = bounds.y + PADDING + heading.height + 2;
+    const detailTop = bounds.y + PADDING + heading.height + 1;
 
     return {
       bounds,

@@ -29,7 +29,7 @@ const RIGHT_TO_LEFT_TEXT =
   /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Tight leading suits European letters only; other scripts and emoji are taller. */
-export function getLineHeight(text: string, { lineHeight = DEFAULT_LINE_HEIGHT }: TextStyle) {
+function getLineHeight(text: string, { lineHeight = DEFAULT_LINE_HEIGHT }: TextStyle) {
   return NON_EUROPEAN_TEXT.test(text) ? Math.max(lineHeight, DEFAULT_LINE_HEIGHT) : lineHeight;
 }
 

@@ -4,7 +4,7 @@ import type { Point, Size } from '@/flyover/types';
 
 import type { ResourceScope } from '../createResourceScope';
 import type { DrawingTools } from '../types';
-import { buildParagraph, getLineHeight, type TextStyle } from './buildParagraph';
+import { buildParagraph, type TextStyle } from './buildParagraph';
 
 /** A laid-out paragraph and the size of its text. */
 export interface TextBlock extends Size {
@@ -29,7 +29,7 @@ export function layOutLine(
   const width = paragraph.getMaxIntrinsicWidth();
   // Centred and right-to-left text is positioned from the layout width.
   paragraph.layout(Math.ceil(width) + 1);
-  return { paragraph, width, height: style.fontSize * getLineHeight(text, style) };
+  return { paragraph, width, height: paragraph.getHeight() };
 }
 
 export function layOutIcon(
@@ -51,7 +51,7 @@ function estimateFontSize(line: TextBlock, fontSize: number, box: Size): number 
     const lineCount = width < box.width - 1 ? 1 : Math.ceil(width / (box.width * LINE_FILL));
     // A word that would need less than half the size is broken instead.
     const keepsWords = wordWidth * scale < box.width - 1 || wordWidth / 2 > box.width;
-    if (keepsWords && lineCount * line.height * scale <= box.height) return size;
+    if (keepsWords && lineCount * Math.ceil(line.height * scale) <= box.height) return size;
   }
   return MIN_FONT_SIZE;
 }
@@ -71,15 +71,15 @@ export function fitText(
   for (let fontSize = estimateFontSize(line, style.fontSize, box); ; fontSize *= 0.88) {
     const scale = fontSize / style.fontSize;
     const lineHeight = line.height * scale;
-    const maxLineCount = Math.max(1, Math.floor(box.height / lineHeight));
     const isSmallest = fontSize <= MIN_FONT_SIZE;
-    const maxLines = isSmallest ? maxLineCount : undefined;
+    const maxLines = isSmallest ? Math.max(1, Math.floor(box.height / lineHeight)) : undefined;
     const paragraph = buildParagraph(tools, scope, text, { ...style, fontSize }, maxLines);
     paragraph.layout(box.width);
     const height = paragraph.getHeight();
-    const lineCount = Math.round(height / lineHeight);
-    if (lineCount > maxLineCount && !isSmallest) continue;
+    // A line that mixes fonts is taller than `lineHeight`, so the estimate can fall short.
+    if (height > box.height && !isSmallest) continue;
 
+    const lineCount = Math.round(height / lineHeight);
     const evenWidth = (line.width * scale) / lineCount / LINE_FILL;
     const wordWidth = line.paragraph.getMinIntrinsicWidth() * scale + 1;
     paragraph.layout(Math.min(box.width, Math.max(evenWidth, wordWidth)));
