@@ -5,45 +5,71 @@ import { join } from 'node:path';
 
 import { runCheck } from './runCheck';
 
-const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_MB = 10;
+
+/** The Hermes compiler has no build for Linux on Arm. */
+const CAN_COMPILE_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64');
 
 /** A source map's paths start with a slash and are relative to the project. */
 const ENTRY_PATH = '/index.ts';
 const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test|scripts)\/|^\/src\/.*\.test\.tsx?$/;
 
+interface Bundle {
+  platform: string;
+  path: string;
+}
+
 function readJson<Value>(path: string): Value {
   return JSON.parse(readFileSync(path, 'utf8'));
 }
 
-function listBundleProblems(platform: string, bundlePath: string): string[] {
-  const sizeMb = statSync(bundlePath).size / 1e6;
-  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
-  console.log(`${platform} bundle: ${sizeMb.toFixed(2)} MB, ${sources.length} modules`);
-
-  const problems = sources
-    .filter((path) => DEVELOPMENT_PATH_PATTERN.test(path))
-    .map((path) => `The ${platform} bundle contains ${path}`);
-  if (!sources.includes(ENTRY_PATH)) {
-    problems.push(`The ${platform} source map lacks ${ENTRY_PATH}, so its paths cannot be checked`);
-  }
-  if (sizeMb > MAX_BUNDLE_MB) problems.push(`The ${platform} bundle exceeds ${MAX_BUNDLE_MB} MB`);
-  return problems;
-}
-
-void runCheck('Phone bundles', (outputDirectory) => {
-  const exportOptions = [
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...['--source-maps', '--output-dir', outputDirectory],
-    // The Hermes compiler has no build for Linux on Arm.
-    ...(process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : []),
-  ];
-  execFileSync('npx', ['expo', 'export', ...exportOptions], { stdio: 'inherit' });
+function exportBundles(
+  outputDirectory: string,
+  platforms: string[],
+  isBytecode: boolean,
+): Bundle[] {
+  const options = platforms.flatMap((platform) => ['--platform', platform]);
+  if (!isBytecode) options.push('--no-bytecode');
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--source-maps', '--output-dir', outputDirectory, ...options],
+    { stdio: 'inherit' },
+  );
 
   const { fileMetadata } = readJson<{ fileMetadata: Record<string, { bundle: string }> }>(
     join(outputDirectory, 'metadata.json'),
   );
-  return PLATFORMS.flatMap((platform) =>
-    listBundleProblems(platform, join(outputDirectory, fileMetadata[platform]!.bundle)),
+  return platforms.map((platform) => ({
+    platform,
+    path: join(outputDirectory, fileMetadata[platform]!.bundle),
+  }));
+}
+
+function listSizeProblems({ platform, path }: Bundle): string[] {
+  const sizeMb = statSync(path).size / 1e6;
+  console.log(`${platform} bundle: ${sizeMb.toFixed(2)} MB`);
+  return sizeMb > MAX_BUNDLE_MB ? [`The ${platform} bundle exceeds ${MAX_BUNDLE_MB} MB`] : [];
+}
+
+function listSourceProblems({ platform, path }: Bundle): string[] {
+  const { sources } = readJson<{ sources: string[] }>(`${path}.map`);
+  if (!sources.includes(ENTRY_PATH)) {
+    return [`The ${platform} source map lacks ${ENTRY_PATH}, so its paths cannot be checked`];
+  }
+  return sources
+    .filter((sourcePath) => DEVELOPMENT_PATH_PATTERN.test(sourcePath))
+    .map((sourcePath) => `The ${platform} bundle contains ${sourcePath}`);
+}
+
+void runCheck('Phone bundles', (temporaryDirectory) => {
+  const bundles = exportBundles(
+    join(temporaryDirectory, 'release'),
+    ['ios', 'android'],
+    CAN_COMPILE_BYTECODE,
   );
+  // A bytecode source map omits JSON files. Both platforms import the same files of the project.
+  const plainBundles = exportBundles(join(temporaryDirectory, 'plain'), ['ios'], false);
+
+  const sourceProblems = new Set([...bundles, ...plainBundles].flatMap(listSourceProblems));
+  return [...bundles.flatMap(listSizeProblems), ...sourceProblems];
 });
