@@ -10,7 +10,8 @@ import { BLUR_NORMAL, CLIP_DIFFERENCE, CLIP_INTERSECT, FILTER_LINEAR } from '../
 import type { SkiaApi } from '../types';
 import { SHADOW_COLOR, type VideoColors } from '../videoColors';
 
-export const PANEL_RADIUS = 30;
+const PANEL_RADIUS = 30;
+const PANEL_SHADOW_STRENGTH = 0.7;
 
 const SHADOW_SIGMA = 7;
 const SHADOW_SPREAD = 14;
@@ -30,6 +31,7 @@ export interface Painter {
 
 /** Excludes the part of a rounded rectangle that its fill is sure to cover, to save fill time. */
 export function clipOutInterior(canvas: SkCanvas, bounds: Rectangle, radius: number): void {
+  // A corner's arc passes 1 − 1 / √2 of the radius inside both edges.
   canvas.clipRect(expandRectangle(bounds, -radius * 0.3 - 1), CLIP_DIFFERENCE, false);
 }
 
@@ -53,20 +55,19 @@ export function createPainter(skia: SkiaApi, scope: ResourceScope, colors: Video
     panelPaints.push(scope.add(createStrokePaint(skia, colors.panelOutline, 1)));
   }
 
+  function drawShadow(canvas: SkCanvas, bounds: Rectangle, opacity: number) {
+    const shadowBounds = expandRectangle({ ...bounds, y: bounds.y + SHADOW_OFFSET }, SHADOW_SPREAD);
+    opacityPaint.setAlphaf(opacity);
+    canvas.drawImageNine(shadow, shadowCentre, shadowBounds, FILTER_LINEAR, opacityPaint);
+  }
+
   return {
-    drawShadow(canvas, bounds, opacity) {
-      const shadowBounds = expandRectangle(
-        { ...bounds, y: bounds.y + SHADOW_OFFSET },
-        SHADOW_SPREAD,
-      );
-      opacityPaint.setAlphaf(opacity);
-      canvas.drawImageNine(shadow, shadowCentre, shadowBounds, FILTER_LINEAR, opacityPaint);
-    },
+    drawShadow,
     drawPanel(canvas, bounds, opacity) {
       const shape = roundCorners(bounds, Math.min(PANEL_RADIUS, bounds.height / 2));
       canvas.save();
       canvas.clipRRect(roundCorners(expandRectangle(bounds, -1), shape.rx), CLIP_DIFFERENCE, false);
-      this.drawShadow(canvas, bounds, opacity * 0.7);
+      drawShadow(canvas, bounds, opacity * PANEL_SHADOW_STRENGTH);
       canvas.restore();
       for (const paint of panelPaints) {
         paint.setAlphaf(opacity);

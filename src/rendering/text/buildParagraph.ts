@@ -28,6 +28,12 @@ const NON_EUROPEAN_TEXT = /[^\u0000-\u052f\u1e00-\u2212]/;
 const RIGHT_TO_LEFT_TEXT =
   /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+/** Emoji that are a symbol plus a variation selector, such as ❤️. Inter has some in monochrome. */
+const SYMBOL_EMOJI_RUN = /((?:(?<!\u200d)[\u00a9-\u3299]\ufe0f(?!\u200d))+)/;
+
+/** Android finds its emoji font through the system fallback. */
+const IOS_EMOJI_FAMILY = 'Apple Color Emoji';
+
 /** Tight leading suits European letters only; other scripts and emoji are taller. */
 function getLineHeight(text: string, { lineHeight = DEFAULT_LINE_HEIGHT }: TextStyle) {
   return NON_EUROPEAN_TEXT.test(text) ? Math.max(lineHeight, DEFAULT_LINE_HEIGHT) : lineHeight;
@@ -53,7 +59,7 @@ export function buildParagraph(
     fonts.provider,
   );
   scope.add(builder);
-  builder.pushStyle({
+  const skiaStyle = {
     color: skia.Color(style.color),
     fontFamilies: style.isIcon ? [ICON_FAMILY] : [TEXT_FAMILY, ...fonts.fallbackFamilies],
     fontSize,
@@ -64,7 +70,18 @@ export function buildParagraph(
     wordSpacing: Math.max(0, -2 * letterSpacing),
     heightMultiplier: getLineHeight(text, style),
     halfLeading: true,
+  };
+  builder.pushStyle(skiaStyle);
+  text.split(SYMBOL_EMOJI_RUN).forEach((run, runIndex) => {
+    if (runIndex % 2 === 0) {
+      builder.addText(run);
+    } else {
+      const fontFamilies = [...fonts.fallbackFamilies, IOS_EMOJI_FAMILY];
+      builder
+        .pushStyle({ ...skiaStyle, fontFamilies })
+        .addText(run)
+        .pop();
+    }
   });
-  builder.addText(text);
   return scope.add(builder.build());
 }

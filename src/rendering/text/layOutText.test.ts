@@ -50,3 +50,11 @@ test.each([
   const emoji = pixels.findBounds(({ red, green }) => red > 200 && green < 100)!;
   expect(emoji.x < block.width / 2 ? 'left' : 'right').toBe(expectedSide);
 });
+
+test('draws an emoji in colour where Inter has the same symbol in monochrome', () => {
+  const block = fit('Loved it ❤️');
+
+  const pixels = readPixels(tools.skia, BOX, (canvas) => drawText(canvas, block, { x: 0, y: 0 }));
+
+  expect(pixels.findBounds(({ red, green }) => red > 200 && green < 100)).not.toBeNull();
+});
