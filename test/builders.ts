@@ -117,6 +117,7 @@ export function buildProject(overrides: Partial<Project> = {}): Project {
     defaultVehicle: 'car',
     lastExportOrientation: null,
     keepsOfflineMaps: false,
+    dismissedSuggestionIds: [],
     ...overrides,
   };
 }

@@ -23,7 +23,15 @@ import {
 const MAX_UNDO_COUNT = 50;
 
 export type ProjectChanges = Partial<
-  Pick<Project, 'markerStyle' | 'emoji' | 'mapTheme' | 'lastExportOrientation' | 'keepsOfflineMaps'>
+  Pick<
+    Project,
+    | 'markerStyle'
+    | 'emoji'
+    | 'mapTheme'
+    | 'lastExportOrientation'
+    | 'keepsOfflineMaps'
+    | 'dismissedSuggestionIds'
+  >
 >;
 
 /**

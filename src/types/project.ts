@@ -19,6 +19,7 @@ export interface Project extends MapAppearance {
   defaultVehicle: Vehicle;
   lastExportOrientation: Orientation | null;
   keepsOfflineMaps: boolean;
+  dismissedSuggestionIds: string[];
 }
 
 /** A project with its journey: the unit that is loaded and saved. */

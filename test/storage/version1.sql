@@ -12,6 +12,7 @@
     defaultVehicle TEXT NOT NULL,
     lastExportOrientation TEXT,
     keepsOfflineMaps INTEGER NOT NULL,
+    dismissedSuggestionIds TEXT NOT NULL,
     groupingLevel TEXT NOT NULL,
     stopCount INTEGER NOT NULL,
     startLocalTime INTEGER,
@@ -96,7 +97,7 @@
     PRIMARY KEY (language, lat, lon)
   );
 
-INSERT INTO projects VALUES ('project-1', 'Portugal ''26', 1, 1781168400000, 1781168400001, 'emoji', '🚋', 'dark', 'tram', 'horizontal', 1, 'spot', 3, 1781172000000, 1781258400000, 'asset://photo-c', 1);
+INSERT INTO projects VALUES ('project-1', 'Portugal ''26', 1, 1781168400000, 1781168400001, 'emoji', '🚋', 'dark', 'tram', 'horizontal', 1, '["suggestion-1"]', 'spot', 3, 1781172000000, 1781258400000, 'asset://photo-c', 1);
 INSERT INTO stops VALUES ('project-1', 'stop-0', 0, 38.7223, -9.1393, 'Belém', 'lookup', 'Lisbon', 'Belém', 'Torre de Belém', 'Pastéis 🥧 "it''s" 東京 مرحبا', 1781168400000, 1781172000000, 'emoji', '🏰', 'auto', 0);
 INSERT INTO stops VALUES ('project-1', 'stop-1', 1, 41.1579, -8.6291, '41.158, −8.629', 'pending', NULL, NULL, NULL, '', 1781254800000, 1781254800000, NULL, NULL, 'auto', 0);
 INSERT INTO stops VALUES ('project-1', 'stop-2', 2, -17.7134, 178.065, 'Home', 'user', 'Home', NULL, NULL, '', NULL, NULL, 'icons', NULL, 'manual', 1);

@@ -45,6 +45,7 @@ export const VERSION_1_DOCUMENT: ProjectDocument = {
     defaultVehicle: 'tram',
     lastExportOrientation: 'horizontal',
     keepsOfflineMaps: true,
+    dismissedSuggestionIds: ['suggestion-1'],
   }),
   journey: {
     groupingLevel: 'spot',

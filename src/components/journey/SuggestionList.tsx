@@ -20,9 +20,9 @@ interface SuggestionListProps {
 
 /** Renders nothing when there is nothing to suggest. */
 export function SuggestionList({ projectId, previewCount = 2 }: SuggestionListProps) {
-  const { journey } = useProjectDocument(projectId);
-  const { applyEdit } = useJourneyEditor(projectId);
-  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  const { project, journey } = useProjectDocument(projectId);
+  const { applyEdit, updateProject } = useJourneyEditor(projectId);
+  const dismissedIds = project.dismissedSuggestionIds;
   const [isExpanded, setIsExpanded] = useState(false);
   const allSuggestions = useMemo(() => findSuggestions(journey), [journey]);
   const suggestions = allSuggestions.filter(({ id }) => !dismissedIds.includes(id));
@@ -44,7 +44,9 @@ export function SuggestionList({ projectId, previewCount = 2 }: SuggestionListPr
                 doneMessage,
               )
             }
-            onDismiss={() => setDismissedIds([...dismissedIds, suggestion.id])}
+            onDismiss={() =>
+              updateProject({ dismissedSuggestionIds: [...dismissedIds, suggestion.id] })
+            }
           />
         );
       })}

@@ -3,13 +3,15 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { formatCount } from '@/formatting/text';
 import { useApp } from '@/stores/AppContext';
+import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
 
 import { useTimeline } from './TimelineContext';
 import { useJourneySelector } from './useJourneySelector';
 
 /** Warns when the reel's photos cannot be shown: access is off, or some have left the library. */
 export function PhotoNotices() {
-  const { services, libraryStore } = useApp();
+  const { libraryStore } = useApp();
+  const openSettings = useOpenSettings();
   const { actions } = useTimeline();
   const { permission, requestPermission } = useStore(libraryStore);
   const { photoCount, missingCount } = useJourneySelector(({ photos }) => ({
@@ -17,7 +19,7 @@ export function PhotoNotices() {
     missingCount: photos.filter((photo) => photo.isMissing).length,
   }));
 
-  if (photoCount > 0 && permission?.access === 'none') {
+  if (photoCount > 0 && permission.access === 'none') {
     return (
       <Notice
         tone="warning"
@@ -26,7 +28,7 @@ export function PhotoNotices() {
         action={
           permission.canAskAgain
             ? { label: 'Allow access', onPress: requestPermission }
-            : { label: 'Open Settings', onPress: () => services.device.openSettings() }
+            : { label: 'Open Settings', onPress: openSettings }
         }
       />
     );

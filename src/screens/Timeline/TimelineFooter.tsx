@@ -1,11 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { Text } from '@/components/Text';
 import { getUnplacedPhotos } from '@/journey/photoSelectors';
-import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/tokens';
 import { MIN_EXPORT_STOP_COUNT } from '@/types';
 
@@ -23,7 +21,6 @@ export function TimelineFooter() {
 
   return (
     <ScreenFooter style={styles.footer}>
-      <LinearGradient colors={[colors.backgroundClear, colors.background]} style={styles.fade} />
       {unplacedPhotos.length > 0 && (
         <UnplacedTray photos={unplacedPhotos} hasStops={stopCount > 0} />
       )}
@@ -57,14 +54,6 @@ export function TimelineFooter() {
 
 const styles = StyleSheet.create({
   footer: { paddingTop: spacing.xs },
-  fade: {
-    position: 'absolute',
-    top: -spacing.screen,
-    left: 0,
-    right: 0,
-    height: spacing.screen,
-    pointerEvents: 'none',
-  },
   reason: { textAlign: 'center' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1, paddingHorizontal: spacing.xs },

@@ -66,7 +66,7 @@ export function TimelineHeader() {
         {isCondensed && (
           <Notice
             icon="fast-forward-outline"
-            message={`Your video is condensed to fit ${MAX_VIDEO_SECONDS} seconds. Fewer stops give each one more time.`}
+            message={`Condensed to fit ${MAX_VIDEO_SECONDS} seconds. Fewer stops give each one more time.`}
           />
         )}
         <SuggestionList projectId={projectId} previewCount={1} />

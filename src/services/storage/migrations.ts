@@ -18,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
     defaultVehicle TEXT NOT NULL,
     lastExportOrientation TEXT,
     keepsOfflineMaps INTEGER NOT NULL,
+    dismissedSuggestionIds TEXT NOT NULL,
     groupingLevel TEXT NOT NULL,
     stopCount INTEGER NOT NULL,
     startLocalTime INTEGER,

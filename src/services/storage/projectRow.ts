@@ -28,6 +28,7 @@ export function toProjectRow({ project, journey }: ProjectDocument) {
     lastExportOrientation: project.lastExportOrientation,
     isTitleSetByUser: Number(project.isTitleSetByUser),
     keepsOfflineMaps: Number(project.keepsOfflineMaps),
+    dismissedSuggestionIds: JSON.stringify(project.dismissedSuggestionIds),
     groupingLevel: journey.groupingLevel,
     stopCount,
     startLocalTime: dateRange?.start ?? null,
@@ -52,6 +53,7 @@ export function toProject(row: ProjectRow): Project {
     defaultVehicle: row.defaultVehicle,
     lastExportOrientation: row.lastExportOrientation,
     keepsOfflineMaps: Boolean(row.keepsOfflineMaps),
+    dismissedSuggestionIds: JSON.parse(row.dismissedSuggestionIds),
   };
 }
 

@@ -16,7 +16,7 @@ import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/tokens';
 import type { DrawMode } from '@/types';
 
-import { ROAD_DISABLED_MESSAGES, ROUTE_FAILURE_MESSAGES } from './legMessages';
+import { describeDrawMode, ROUTE_FAILURE_MESSAGES } from './legMessages';
 import type { ProjectSheetProps } from './ProjectSheetProps';
 
 export function LegSheet({ projectId, legId, onClose }: ProjectSheetProps & { legId: string }) {
@@ -87,11 +87,9 @@ export function LegSheet({ projectId, legId, onClose }: ProjectSheetProps & { le
           value={leg.drawMode}
           onChange={(drawMode) => applyEdit((journey) => setLegDrawMode(journey, legId, drawMode))}
         />
-        {!canFollowRoads(leg.vehicle) && (
-          <Text variant="caption" color="textSecondary" style={styles.reason}>
-            {ROAD_DISABLED_MESSAGES[leg.vehicle]}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary" style={styles.description}>
+          {describeDrawMode(leg)}
+        </Text>
       </Section>
     </Sheet>
   );
@@ -107,5 +105,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   pending: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  reason: { paddingHorizontal: spacing.xs },
+  description: { paddingHorizontal: spacing.xs },
 });

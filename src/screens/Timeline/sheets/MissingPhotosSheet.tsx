@@ -31,7 +31,7 @@ export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
   const { services, libraryStore } = useApp();
   const { edits } = useTimeline();
   const { journey } = useProjectDocument(projectId);
-  const isAccessLimited = useStore(libraryStore, (state) => state.permission?.access === 'limited');
+  const isAccessLimited = useStore(libraryStore, (state) => state.permission.access === 'limited');
   const groups = groupMissingPhotos(journey);
   const missingPhotos = groups.flatMap((group) => group.photos);
 

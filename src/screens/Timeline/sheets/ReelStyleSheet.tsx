@@ -38,7 +38,7 @@ export function ReelStyleSheet({ projectId, onClose }: ProjectSheetProps) {
         <MarkerPicker value={project} onChange={updateProject} assetUri={previewPhoto?.assetUri} />
         {overrideCount > 0 && (
           <Text variant="caption" color="textSecondary">
-            You chose a different marker for {formatCount(overrideCount, 'stop')}, which stays.
+            This won’t change the marker you chose for {formatCount(overrideCount, 'stop')}.
           </Text>
         )}
       </Section>

@@ -1,4 +1,4 @@
-import type { RouteFailure, Vehicle } from '@/types';
+import type { DrawMode, Leg, RouteFailure, Vehicle } from '@/types';
 
 /** Why a road leg is drawn as a straight line. */
 export const ROUTE_FAILURE_MESSAGES: Record<RouteFailure, string> = {
@@ -12,8 +12,17 @@ export const ROUTE_FAILURE_MESSAGES: Record<RouteFailure, string> = {
 };
 
 /** Why "Along roads" is disabled, for each vehicle that cannot follow roads. */
-export const ROAD_DISABLED_MESSAGES: Partial<Record<Vehicle, string>> = {
-  plane: 'Planes don’t follow roads, so this leg is drawn as an arc.',
-  train: 'Trains don’t follow roads, so this leg is a straight line.',
-  boat: 'Boats don’t follow roads, so this leg is a straight line.',
+const ROAD_DISABLED_MESSAGES: Partial<Record<Vehicle, string>> = {
+  plane: 'Planes don’t follow roads, so this is an arc.',
+  train: 'Trains don’t follow roads, so this is a straight line.',
+  boat: 'Boats don’t follow roads, so this is a straight line.',
 };
+
+const DRAW_MODE_MESSAGES: Record<DrawMode, string> = {
+  road: 'Follows real roads and paths.',
+  straight: 'A direct line from stop to stop.',
+};
+
+export function describeDrawMode({ vehicle, drawMode }: Leg): string {
+  return ROAD_DISABLED_MESSAGES[vehicle] ?? DRAW_MODE_MESSAGES[drawMode];
+}

@@ -34,7 +34,6 @@ export function StopListFooter() {
       {stopCount === 1 && (
         <StopPrompt
           title="One more stop makes a route"
-          message="Add where you set off from or went next, even without photos."
           actionLabel="Add a second stop"
           onPress={() => actions.insertStop(1)}
         />

@@ -7,7 +7,7 @@ import { radii, spacing } from '@/styles/tokens';
 
 interface StopPromptProps {
   title: string;
-  message: string;
+  message?: string;
   actionLabel: string;
   onPress: () => void;
 }
@@ -19,7 +19,7 @@ export function StopPrompt({ title, message, actionLabel, onPress }: StopPromptP
       <Text role="heading" variant="row">
         {title}
       </Text>
-      <Text color="textSecondary">{message}</Text>
+      {message !== undefined && <Text color="textSecondary">{message}</Text>}
       <Button
         label={actionLabel}
         icon="map-marker-plus-outline"
@@ -34,7 +34,7 @@ export function StopPrompt({ title, message, actionLabel, onPress }: StopPromptP
 const styles = StyleSheet.create({
   card: {
     gap: spacing.xs,
-    padding: spacing.screen,
+    padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.accentContainer,
   },

@@ -1,12 +1,9 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon } from '@/components/Icon';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
+import { SelectionBadge } from '@/components/SelectionBadge';
 import { Touchable } from '@/components/Touchable';
-import { colors } from '@/styles/colors';
-import { radii, spacing } from '@/styles/tokens';
 import type { Photo } from '@/types';
 
 import { DragSource } from '../drag/DragSource';
@@ -56,27 +53,8 @@ export function UnplacedPhoto({
           isMissing={photo.isMissing}
           style={{ width: size, height: size }}
         />
-        {isSelected && (
-          <View style={styles.selection}>
-            <View style={styles.check}>
-              <Icon name="check-bold" size={14} color="textInverse" />
-            </View>
-          </View>
-        )}
+        {selectedPhotos.length > 0 && <SelectionBadge isSelected={isSelected} />}
       </Touchable>
     </DragSource>
   );
 }
-
-const styles = StyleSheet.create({
-  selection: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'flex-end',
-    padding: 2,
-    borderWidth: 3,
-    borderColor: colors.accent,
-    borderRadius: radii.thumbnail,
-    pointerEvents: 'none',
-  },
-  check: { padding: spacing.xs - 1, borderRadius: radii.full, backgroundColor: colors.accent },
-});

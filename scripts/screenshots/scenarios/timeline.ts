@@ -1,0 +1,195 @@
+import type { ProjectDocument } from '../../../src/types';
+import type { AppOptions } from '../../../test/e2e/support/openApp';
+import { pressButton } from '../../../test/e2e/support/pressButton';
+import {
+  getCentre,
+  getStopCard,
+  movePointer,
+  openTimeline,
+  pressPointer,
+  saveLongJourney,
+  scrollTimeline,
+} from '../../../test/e2e/support/timelineSteps';
+import type { Scenario } from '../Scenario';
+
+/** Launches with the Portugal trip after `editDocument` has changed it. */
+function editSampleTrip(editDocument: (document: ProjectDocument) => void): AppOptions {
+  return {
+    permission: 'full',
+    async setUp(controls) {
+      const document = await controls.buildSampleDocument('portugal');
+      editDocument(document);
+      await controls.saveDocument(document);
+    },
+  };
+}
+
+function keepFirstStops({ project, journey }: ProjectDocument, stopCount: number) {
+  journey.stops = journey.stops.slice(0, stopCount);
+  journey.legs = [];
+  project.title = journey.stops[0]?.placeName ?? 'New reel';
+  const isPlaced = (stopId: string | null) => journey.stops.some(({ id }) => id === stopId);
+  journey.photos = journey.photos.map((photo) =>
+    isPlaced(photo.stopId) ? photo : { ...photo, stopId: null, orderInStop: 0 },
+  );
+}
+
+const captionedTrip = editSampleTrip(({ journey }) => {
+  journey.stops[0]!.caption = 'Up the hill on tram 28, then custard tarts';
+});
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'stops',
+    options: captionedTrip,
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await capture('timeline-suggestion');
+      await pressButton(page, /^Dismiss/);
+      await capture('timeline');
+      await scrollTimeline(page, 620);
+      await capture('timeline-scrolled');
+
+      await pressPointer(page, page.getByRole('button', { name: 'Reorder Sintra' }));
+      await movePointer(page, { x: 340, y: 200 });
+      await capture('timeline-dragging-stop');
+      await page.mouse.up();
+      await capture('timeline-undo');
+      await scrollTimeline(page, 10_000);
+      await capture('timeline-end');
+    },
+  },
+  {
+    name: 'unplaced',
+    options: captionedTrip,
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await scrollTimeline(page, 330);
+      await pressButton(page, /^Unplaced/);
+      await capture('timeline-unplaced');
+      await pressPointer(page, page.getByRole('checkbox').first());
+      await movePointer(page, await getCentre(getStopCard(page, 2)));
+      await capture('timeline-dragging-photo');
+      await movePointer(page, await getCentre(page.getByRole('checkbox').first()));
+      await page.mouse.up();
+      await page.getByRole('checkbox').last().click();
+      await capture('timeline-unplaced-selected');
+      await pressButton(page, 'Move to stop');
+      await capture('timeline-stop-picker');
+    },
+  },
+  {
+    name: 'menus',
+    options: captionedTrip,
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await pressButton(page, 'Options for Estrela');
+      await capture('timeline-stop-menu');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'More options');
+      await capture('timeline-menu');
+      await pressButton(page, /^Group stops/);
+      await capture('timeline-grouping');
+    },
+  },
+  {
+    name: 'leg-sheet',
+    options: captionedTrip,
+    async run({ page, controls, capture }) {
+      await openTimeline(page);
+      await pressButton(page, /^Leg 1:/);
+      await capture('leg-sheet');
+      await page.getByRole('radio', { name: 'Plane' }).click();
+      await capture('leg-sheet-road-disabled');
+      await controls.suspendCalls('router');
+      await page.getByRole('radio', { name: 'Bike' }).click();
+      await capture('leg-sheet-pending');
+      await pressButton(page, 'Done');
+      await capture('timeline-leg-pending');
+      await controls.resumeCalls('router');
+      await controls.setOnline(false);
+      await pressButton(page, /^Leg 1:/);
+      await page.getByRole('radio', { name: 'Car' }).click();
+      await capture('leg-sheet-fallback');
+      await pressButton(page, 'Done');
+      await capture('timeline-leg-fallback');
+    },
+  },
+  {
+    name: 'style-sheet',
+    options: captionedTrip,
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await pressButton(page, 'Style');
+      await capture('style-sheet');
+      await page.getByRole('radio', { name: 'Emoji' }).click();
+      await page.getByRole('radio', { name: 'Dark' }).click();
+      await capture('style-sheet-emoji');
+      await pressButton(page, 'More emoji');
+      await capture('emoji-picker');
+      await page.getByLabel('Search emoji').fill('zzzz');
+      await capture('emoji-picker-no-results');
+      await page.getByLabel('Search emoji').fill('sailboat');
+      await page.getByRole('radio', { name: 'sailboat' }).click();
+      await pressButton(page, 'Done');
+      await capture('timeline-dark-map');
+    },
+  },
+  {
+    name: 'photo-warnings',
+    options: captionedTrip,
+    async run({ page, controls, capture }) {
+      await openTimeline(page);
+      await controls.deleteAssets(['/photos/portugal-01.jpg', '/photos/portugal-07.jpg']);
+      await page.getByText(/photos are missing/).waitFor();
+      await capture('timeline-missing-photos');
+      await pressButton(page, 'Review');
+      await capture('timeline-missing-photos-list');
+      await pressButton(page, 'Done');
+      await controls.setPermission('denied');
+      await capture('timeline-access-off');
+    },
+  },
+  {
+    name: 'no-stops',
+    options: editSampleTrip((document) => keepFirstStops(document, 0)),
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await capture('timeline-no-stops');
+      await page.getByRole('checkbox').first().click();
+      await capture('timeline-no-stops-unplaced');
+    },
+  },
+  {
+    name: 'one-stop',
+    options: editSampleTrip((document) => {
+      keepFirstStops(document, 1);
+      document.journey.photos = document.journey.photos.filter(({ stopId }) => stopId !== null);
+    }),
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await capture('timeline-one-stop');
+    },
+  },
+  {
+    name: 'limits',
+    options: { setUp: (controls) => saveLongJourney(controls, 100) },
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await capture('timeline-condensed');
+      await scrollTimeline(page, 100_000);
+      await capture('timeline-limits');
+      await pressButton(page, 'Add where you went next');
+      await capture('timeline-stop-limit');
+    },
+  },
+  {
+    name: 'narrow',
+    options: { ...captionedTrip, viewport: { width: 320, height: 640 } },
+    async run({ page, capture }) {
+      await openTimeline(page);
+      await scrollTimeline(page, 400);
+      await capture('timeline-narrow');
+    },
+  },
+];

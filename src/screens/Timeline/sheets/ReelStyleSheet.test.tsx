@@ -1,0 +1,56 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Project } from '@/types';
+
+import { buildDocument } from '../../../../test/builders';
+import { pressControl, renderTimeline } from '../../../../test/renderApp';
+
+async function openStyleSheet(projectOverrides: Partial<Project> = {}) {
+  const app = await renderTimeline(buildDocument(undefined, projectOverrides));
+  await pressControl('Style');
+  return (expectedValues: Partial<Project>) =>
+    waitFor(async () => expect((await app.loadDocument()).project).toMatchObject(expectedValues));
+}
+
+it('saves the marker style', async () => {
+  const expectProject = await openStyleSheet();
+
+  await pressControl('Icons', 'radio');
+
+  await expectProject({ markerStyle: 'icons' });
+});
+
+it('saves the map theme', async () => {
+  const expectProject = await openStyleSheet();
+
+  await pressControl('Dark', 'radio');
+
+  await expectProject({ mapTheme: 'dark' });
+});
+
+it('saves a quick emoji', async () => {
+  const expectProject = await openStyleSheet();
+
+  await pressControl('Emoji', 'radio');
+  await pressControl('wave', 'radio');
+
+  await expectProject({ markerStyle: 'emoji', emoji: '🌊' });
+});
+
+it('saves an emoji found by a search of the full picker', async () => {
+  const expectProject = await openStyleSheet({ markerStyle: 'emoji' });
+
+  await pressControl('More emoji');
+  fireEvent.changeText(await screen.findByLabelText('Search emoji'), ' Flag Portu');
+  await pressControl(/Portugal/, 'radio');
+
+  await expectProject({ emoji: '🇵🇹' });
+});
+
+it('keeps the emoji while another style is chosen', async () => {
+  const expectProject = await openStyleSheet({ markerStyle: 'emoji', emoji: '🚋' });
+
+  await pressControl('Images', 'radio');
+
+  await expectProject({ markerStyle: 'images', emoji: '🚋' });
+});
