@@ -8,7 +8,7 @@ import {
 import type { Camera, Point, Size } from '@/flyover/types';
 
 /** The zoom range of a map that the user moves. */
-export const MIN_ZOOM = 0;
+const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
 
 /** Moves the map by `offset` points, and stops at the top and bottom edges of the world. */

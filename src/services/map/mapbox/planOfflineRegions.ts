@@ -4,7 +4,7 @@ import { wrapLongitude } from '@/journey/geometry/sphere';
 import type { Position } from '@/types';
 
 /** Mapbox allows 750 tile packs on a device, so 15 projects fit at this size. */
-export const MAX_TILE_PACK_COUNT = 50;
+const MAX_TILE_PACK_COUNT = 50;
 
 /** Mapbox downloads zoom levels in these ranges. One pack covers one tile of `packZoom`. */
 const PACK_RANGES = [
@@ -17,7 +17,7 @@ const PACK_RANGES = [
 const MARGIN_DEGREES = 0.02;
 const MAX_LATITUDE = 85;
 
-export type RegionBounds = [northEast: Position, southWest: Position];
+type RegionBounds = [northEast: Position, southWest: Position];
 
 /** One box around the route, or two where it crosses the antimeridian. */
 function listRouteBounds({ stopPositions, legPositions }: RouteLayout): RegionBounds[] {

@@ -1,0 +1,67 @@
+import type { Page } from 'playwright-core';
+
+import { buildTiming } from '../../../src/flyover/buildTiming';
+import type { Segment } from '../../../src/flyover/types';
+import type { ProjectDocument } from '../../../src/types';
+import { openPausedPreview, seekPreview } from '../../../test/e2e/support/previewSteps';
+import type { Scenario } from '../Scenario';
+
+/** Lets the frame's tiles and photos load. */
+const SETTLE_MS = 2500;
+
+/** Seeks to `share` of the `ordinal`th segment of a kind; a negative ordinal counts from the end. */
+async function showSegment(
+  page: Page,
+  { journey }: ProjectDocument,
+  [kind, ordinal, share]: [Segment['kind'], number, number],
+) {
+  const { segments, durationSeconds } = buildTiming(journey);
+  const { startSeconds, endSeconds } = segments.filter((part) => part.kind === kind).at(ordinal)!;
+  await seekPreview(page, (startSeconds + share * (endSeconds - startSeconds)) / durationSeconds);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'playback',
+    options: { projects: ['portugal'] },
+    async run({ page, controls, rotate, capture }) {
+      const document = (await controls.loadDocument('portugal'))!;
+      await openPausedPreview(page);
+      await showSegment(page, document, ['opening', 0, 0]);
+      await capture('preview-opening');
+      await showSegment(page, document, ['move', 4, 0.5]);
+      await capture('preview-leg');
+      await showSegment(page, document, ['closing', 0, 1]);
+      await capture('preview-ended');
+      await showSegment(page, document, ['dwell', 5, 0.85]);
+      await capture('preview-stop');
+      await rotate();
+      await page.waitForTimeout(SETTLE_MS);
+      await capture('preview-stop-sideways');
+      await showSegment(page, document, ['move', -2, 0.5]);
+      await capture('preview-flight-sideways');
+    },
+  },
+  {
+    name: 'one-stop',
+    options: {
+      permission: 'full',
+      async setUp(controls) {
+        const { project, journey } = await controls.buildSampleDocument('greece');
+        const stops = journey.stops.slice(0, 1);
+        const photos = journey.photos.filter((photo) => photo.stopId === stops[0]!.id);
+        await controls.saveSettings({ seenGuide: true });
+        await controls.saveDocument({
+          project: { ...project, title: 'Athens', mapTheme: 'dark' },
+          journey: { ...journey, stops, photos, legs: [] },
+        });
+      },
+    },
+    async run({ page, controls, capture }) {
+      await openPausedPreview(page);
+      await showSegment(page, (await controls.loadDocument('greece'))!, ['dwell', 0, 0.85]);
+      await capture('preview-one-stop-dark');
+    },
+  },
+];
