@@ -10,7 +10,7 @@ export const BT709_LIMITED_RANGE = {
 
 /**
  * Converts RGBA to planar YUV 4:2:0 in 16.16 fixed point; `width` and `height` must be even.
- * Given RGBA, Chromium's encoder would convert with the BT.601 matrix.
+ * Given RGBA, Chromium's encoder writes full-range sRGB, which many players show with wrong levels.
  */
 export function convertToI420(rgba: Uint8Array, { width, height }: Size, output: Uint8Array): void {
   const pixelCount = width * height;

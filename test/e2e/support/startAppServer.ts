@@ -10,10 +10,8 @@ export interface AppServer {
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
 const URL_PATTERN = /Milereel is running at (\S+)\n/;
 
-/** Starts what `npm run dev` starts, on a free port. With `APP_URL` set it uses that server. */
+/** Starts what `npm run dev` starts, on a free port. */
 export async function startAppServer(): Promise<AppServer> {
-  if (process.env.APP_URL) return { url: process.env.APP_URL, stop: async () => {} };
-
   const server = spawn(process.execPath, ['--import', 'tsx', 'dev/scripts/startDevServer.ts'], {
     cwd: REPOSITORY_DIRECTORY,
     // CI turns off Metro's file watcher. Jest sets NODE_ENV to "test", which Babel would read.
