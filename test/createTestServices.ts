@@ -16,6 +16,7 @@ import { createFakeTileSource } from '../dev/fakes/createFakeTileSource';
 import { createFakeVideoEncoder } from '../dev/fakes/createFakeVideoEncoder';
 import { createIdSequence, LISBON, MADRID, PORTO } from './builders';
 import { createNodeGraphics } from './graphics/createNodeGraphics';
+import { encodeSolidImage } from './graphics/encodeSolidImage';
 import { createMemoryStorage } from './storage/createMemoryStorage';
 
 const TOWNS = [
@@ -23,8 +24,6 @@ const TOWNS = [
   { name: 'Lisbon', region: 'Portugal', ...LISBON },
   { name: 'Porto', region: 'Portugal', ...PORTO },
 ];
-
-const FORMAT_PNG = 4;
 
 export interface TestServiceOptions {
   /** Saved before the app starts. Their photos are in the library. */
@@ -38,14 +37,6 @@ export interface TestServiceOptions {
 
 let graphicsPromise: Promise<Graphics> | undefined;
 
-function encodeSolidImage({ skia }: Graphics): Uint8Array {
-  const surface = skia.Surface.Make(8, 8)!;
-  surface.getCanvas().clear(skia.Color('teal'));
-  const bytes = surface.makeImageSnapshot().encodeToBytes(FORMAT_PNG);
-  surface.dispose();
-  return bytes;
-}
-
 function createMemorySettingsStorage(settings: Settings): SettingsStorage {
   return {
     loadSettings: async () => settings,
@@ -57,7 +48,7 @@ function createMemorySettingsStorage(settings: Settings): SettingsStorage {
 export async function createTestServices(options: TestServiceOptions = {}) {
   const { documents = [], assets = [], library, settings, MapView = () => null } = options;
   const graphics = await (graphicsPromise ??= createNodeGraphics());
-  const imageBytes = encodeSolidImage(graphics);
+  const imageBytes = encodeSolidImage(graphics, 8);
   const storage = await createMemoryStorage();
   for (const document of documents) await storage.projects.saveDocument(document, null);
   const projectAssets = documents

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/styles/colors';
@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** An icon's name, or an illustration that fills a square. */
+  icon: IconName | ReactElement;
   title: string;
   /** Says what happened and what to do next. */
   message: string;
@@ -21,9 +22,13 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <View style={[styles.iconTile, { backgroundColor: colors[`${tone}Container`] }]}>
-        <Icon name={icon} size={44} color={tone} />
-      </View>
+      {typeof icon === 'string' ? (
+        <View style={[styles.iconTile, { backgroundColor: colors[`${tone}Container`] }]}>
+          <Icon name={icon} size={44} color={tone} />
+        </View>
+      ) : (
+        <View style={styles.illustration}>{icon}</View>
+      )}
       <Text role="heading" variant="headline" style={styles.text}>
         {title}
       </Text>
@@ -53,6 +58,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  illustration: {
+    width: '80%',
+    aspectRatio: 1,
+    marginBottom: spacing.lg,
+    borderRadius: radii.hero,
+    overflow: 'hidden',
   },
   text: { textAlign: 'center', paddingHorizontal: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },

@@ -17,7 +17,7 @@ export const inputProps: TextInputProps = {
 export const inputStyle: TextStyle = {
   flex: 1,
   minWidth: 0,
-  padding: 0,
+  paddingHorizontal: 0,
   fontFamily: typography.body.fontFamily,
   fontSize: 16,
   color: colors.text,

@@ -33,3 +33,13 @@ test('states both years of a range across the new year', () => {
   const range = { start: Date.UTC(2025, 11, 30), end: Date.UTC(2026, 0, 2) };
   expect(imperial.formatDateRange(range, 'shortYear')).toBe('Dec 30, 2025 – Jan 2, 2026');
 });
+
+test('states a shared month once where the day comes first', () => {
+  const range = { start: Date.UTC(2026, 3, 3), end: Date.UTC(2026, 3, 5) };
+  expect(metric.formatDateRange(range, 'shortYear')).toBe('3 – 5 Apr 2026');
+});
+
+test('repeats a shared month where the month comes first', () => {
+  const range = { start: Date.UTC(2026, 3, 3), end: Date.UTC(2026, 3, 5) };
+  expect(imperial.formatDateRange(range, 'shortYear')).toBe('Apr 3 – Apr 5, 2026');
+});

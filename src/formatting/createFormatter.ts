@@ -82,9 +82,16 @@ export function createFormatter({
   // Hermes lacks Intl.DateTimeFormat.prototype.formatRange.
   function formatDateRange({ start, end }: DateRange, style: DateStyle) {
     if (getDayNumber(start) === getDayNumber(end)) return formatDate(start, style);
-    const isSameYear = new Date(start).getUTCFullYear() === new Date(end).getUTCFullYear();
+    const [startDate, endDate] = [new Date(start), new Date(end)];
+    const isSameYear = startDate.getUTCFullYear() === endDate.getUTCFullYear();
+    const isSameMonth = isSameYear && startDate.getUTCMonth() === endDate.getUTCMonth();
+    const endText = formatDate(end, style);
+    // Where the locale puts the day first, a shared month is stated once: 3 – 5 Apr.
+    if (isSameMonth && endText.startsWith(`${endDate.getUTCDate()} `)) {
+      return `${startDate.getUTCDate()} – ${endText}`;
+    }
     const startStyle = isSameYear ? (STYLES_WITHOUT_YEAR[style] ?? style) : style;
-    return `${formatDate(start, startStyle)} – ${formatDate(end, style)}`;
+    return `${formatDate(start, startStyle)} – ${endText}`;
   }
 
   return {

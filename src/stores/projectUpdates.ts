@@ -16,6 +16,7 @@ export function createEmptyProject(id: string, defaultVehicle: Vehicle): Project
     defaultVehicle,
     lastExportOrientation: null,
     keepsOfflineMaps: false,
+    dismissedSuggestionIds: [],
   };
 }
 
@@ -30,6 +31,9 @@ export function markUpdated(project: Project): Project {
 
 /** Undo restores the user's edits, not the state of the photo library. */
 export function copyMissingFlags(source: Journey, target: Journey): Journey {
-  const missingPhotos = source.photos.filter((photo) => photo.isMissing);
+  const sourceFlags = new Map(source.photos.map((photo) => [photo.assetUri, photo.isMissing]));
+  const missingPhotos = target.photos.filter(
+    (photo) => sourceFlags.get(photo.assetUri) ?? photo.isMissing,
+  );
   return setMissingPhotos(target, new Set(missingPhotos.map((photo) => photo.assetUri)));
 }

@@ -2,6 +2,7 @@ import { useApp } from '@/stores/AppContext';
 import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
 
 import { Button } from '../Button';
+import { PhotoGridIllustration } from '../illustrations/PhotoGridIllustration';
 import { ImportMessage } from './ImportMessage';
 
 interface PermissionRequestProps {
@@ -22,7 +23,7 @@ export function PermissionRequest({ canAskAgain, onClose }: PermissionRequestPro
 
   return canAskAgain ? (
     <ImportMessage
-      icon="image-marker-outline"
+      icon={<PhotoGridIllustration />}
       title="Let Milereel see your photos"
       message="It reads where and when each one was taken, to draw your route. Your photos never leave this phone."
       onClose={onClose}

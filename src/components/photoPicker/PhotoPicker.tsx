@@ -82,6 +82,9 @@ export function PhotoPicker(props: PhotoPickerProps) {
       ? `${selectedCount} of ${MAX_PHOTO_COUNT} selected`
       : `${selectedCount} selected · room for ${capacity - selectedCount} more`;
   const hasDatedPhotos = days.some((day) => day.date !== null);
+  const photoCount = days.reduce((sum, day) => sum + day.assets.length, 0);
+  const canSelectAll =
+    selectedCount === 0 && photoCount > 0 && photoCount <= capacity && status === 'complete';
 
   return (
     <Screen
@@ -108,6 +111,7 @@ export function PhotoPicker(props: PhotoPickerProps) {
         isLoading={status === 'loading'}
         onPickDates={hasDatedPhotos ? () => setIsPickingDates(true) : undefined}
         onOpenAlbums={pickFromAlbums && !isLimited && days.length > 0 ? openAlbums : undefined}
+        onSelectAll={canSelectAll ? () => selectDateRange([...days].reverse()) : undefined}
         onClear={selectedCount > 0 ? clearSelection : undefined}
       />
       {isLimited && (

@@ -10,6 +10,7 @@ interface PickerToolbarProps {
   isLoading: boolean;
   onPickDates?: () => void;
   onOpenAlbums?: () => void;
+  onSelectAll?: () => void;
   onClear?: () => void;
 }
 
@@ -17,6 +18,7 @@ export function PickerToolbar({
   isLoading,
   onPickDates,
   onOpenAlbums,
+  onSelectAll,
   onClear,
 }: PickerToolbarProps) {
   return (
@@ -33,13 +35,22 @@ export function PickerToolbar({
       {onOpenAlbums && (
         <Button label="Albums" variant="secondary" size="compact" onPress={onOpenAlbums} />
       )}
+      {onSelectAll && (
+        <Button
+          label="Select all"
+          variant="link"
+          size="compact"
+          onPress={onSelectAll}
+          style={styles.lastButton}
+        />
+      )}
       {onClear && (
         <Button
           label="Clear"
           variant="link"
           size="compact"
           onPress={onClear}
-          style={styles.clear}
+          style={styles.lastButton}
         />
       )}
     </View>
@@ -55,5 +66,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingBottom: spacing.xs,
   },
-  clear: { marginLeft: 'auto' },
+  lastButton: { marginLeft: 'auto' },
 });

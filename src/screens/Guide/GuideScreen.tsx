@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { createPagingGesture } from '@/components/createPagingGesture';
+import { PhotoGridIllustration } from '@/components/illustrations/PhotoGridIllustration';
 import { RouteIllustration } from '@/components/illustrations/RouteIllustration';
 import { Screen } from '@/components/Screen';
 import { ScreenFooter } from '@/components/ScreenFooter';
@@ -16,7 +17,6 @@ import { colors } from '@/styles/colors';
 import { durations, radii, spacing } from '@/styles/tokens';
 import { MAX_PHOTO_COUNT } from '@/types';
 
-import { PhotoGridIllustration } from './PhotoGridIllustration';
 import { TimelineIllustration } from './TimelineIllustration';
 import { VideoIllustration } from './VideoIllustration';
 

@@ -27,7 +27,8 @@ export function ProjectActions({ action, onChange, onOpen }: ProjectActionsProps
     const { showMessage, dismissMessage } = snackbarStore.getState();
     dismissMessage();
     try {
-      // The maps go first: once the project is gone, nothing would refer to them.
+      // The maps and the last export show the route too. Without the project nothing refers to them.
+      services.exportFiles.deleteVideos();
       await deleteOfflineMaps(services, summary.id);
       await projectStore.getState().deleteProject(summary.id);
     } catch {

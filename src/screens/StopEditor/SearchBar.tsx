@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { inputProps, inputStyle } from '@/components/TextField';
+import { MAX_SEARCH_LENGTH } from '@/services/geocoder/createNominatimGeocoder';
 import { colors } from '@/styles/colors';
 import { radii, shadows, sizes, spacing } from '@/styles/tokens';
 import type { Coordinates, PlaceSearchResult } from '@/types';
 
 import { SearchResults } from './SearchResults';
 import { usePlaceSearch } from './usePlaceSearch';
-
-const MAX_QUERY_LENGTH = 200;
 
 export const SEARCH_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 
@@ -62,7 +61,7 @@ export function SearchBar({ onBack, onChoosePlace, onChooseCoordinates }: Search
             value={text}
             onChangeText={setText}
             onSubmitEditing={handleSubmit}
-            maxLength={MAX_QUERY_LENGTH}
+            maxLength={MAX_SEARCH_LENGTH}
             returnKeyType="search"
             autoCorrect={false}
             style={[inputStyle, styles.input]}

@@ -1,8 +1,9 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { IllustrationFrame } from '@/components/illustrations/IllustrationFrame';
-import { SceneryPhoto } from '@/components/illustrations/SceneryPhoto';
 import { colors } from '@/styles/colors';
+
+import { IllustrationFrame } from './IllustrationFrame';
+import { SceneryPhoto } from './SceneryPhoto';
 
 const PHOTOS = [
   { name: 'lagoon', x: 126, y: 126, rotationDegrees: -6, isSelected: true },

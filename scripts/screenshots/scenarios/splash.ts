@@ -1,0 +1,20 @@
+import type { Scenario } from '../Scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'opening',
+    options: { setUp: (controls) => controls.suspendCalls('database') },
+    async run({ page, capture }) {
+      await page.getByLabel('Opening Milereel').waitFor();
+      await capture('splash');
+    },
+  },
+  ...(['failed', 'newerVersion'] as const).map((failure): Scenario => ({
+    name: failure,
+    options: { setUp: (controls) => controls.setFailure('database', failure) },
+    async run({ page, capture }) {
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await capture(failure === 'failed' ? 'splash-failed' : 'splash-newer-database');
+    },
+  })),
+];

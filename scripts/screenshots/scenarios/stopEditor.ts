@@ -1,0 +1,62 @@
+import { pressButton } from '../../../test/e2e/support/pressButton';
+import type { Scenario } from '../Scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'photos',
+    options: { projects: ['portugal'] },
+    async run({ page, capture }) {
+      await pressButton(page, /^Lisbon to Madeira/);
+      await pressButton(page, /^Stop 1: /);
+      await page.getByLabel('Caption').fill('Custard tarts and steep streets');
+      await page.getByLabel('Caption').blur();
+      await capture('stop-editor');
+      await pressButton(page, /^Photo 1 of/);
+      await capture('stop-editor-photo');
+      await pressButton(page, 'Close photo');
+      await pressButton(page, 'Select');
+      await page.getByRole('checkbox').first().click();
+      await capture('stop-editor-selection');
+      await pressButton(page, /^Arrange/);
+      await capture('stop-editor-selection-actions');
+      await pressButton(page, /^Play first/);
+      await pressButton(page, 'Add photos');
+      await capture('stop-editor-add-photos');
+      await pressButton(page, 'Done');
+      await pressButton(page, /^Marker, /);
+      await page.getByRole('radio', { name: 'Emoji' }).click();
+      await capture('stop-editor-marker');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Back');
+      await capture('stop-editor-unsaved');
+    },
+  },
+  {
+    name: 'search',
+    options: { projects: ['portugal'] },
+    async run({ page, controls, capture }) {
+      const searchField = page.getByPlaceholder('Search for a place');
+      async function submitSearch(text: string) {
+        await searchField.fill(text);
+        await searchField.press('Enter');
+      }
+      await pressButton(page, /^Lisbon to Madeira/);
+      await pressButton(page, 'Add where you started');
+      await capture('stop-editor-new');
+      await controls.suspendCalls('geocoder');
+      await submitSearch('Porto');
+      await capture('stop-editor-search-loading');
+      await controls.resumeCalls('geocoder');
+      await capture('stop-editor-search-results');
+      await submitSearch('Qzx');
+      await capture('stop-editor-search-empty');
+      await submitSearch('95.2, 200.4');
+      await capture('stop-editor-search-invalid');
+      await controls.setOnline(false);
+      await submitSearch('London');
+      await capture('stop-editor-search-offline');
+      await submitSearch('41.15, -8.61');
+      await capture('stop-editor-offline-name');
+    },
+  },
+];
