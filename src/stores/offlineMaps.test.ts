@@ -54,17 +54,18 @@ describe('saveOfflineMaps', () => {
     await saveOfflineMaps(services, DOCUMENT, jest.fn());
     services.tileSource.setFailure('offline');
 
-    const darkDocument = buildDocument(undefined, { mapTheme: 'dark' });
+    const darkDocument = buildDocument(undefined, { mapTheme: 'dark', keepsOfflineMaps: true });
 
     expect(await saveOfflineMaps(services, darkDocument, jest.fn())).toBe(false);
     expect(services.tileSource.retainedTiles.get(PROJECT_ID)?.theme).toBe('light');
   });
 
-  it('resolves to false when the pack fails', async () => {
+  it('resolves to false and retains nothing when the first pack fails', async () => {
     const services = createServices();
     services.mapProvider.setFailure(new Error('Tile pack limit exceeded'));
 
     expect(await saveOfflineMaps(services, DOCUMENT, jest.fn())).toBe(false);
+    expect(services.tileSource.retainedTiles.size).toBe(0);
   });
 });
 
@@ -77,6 +78,17 @@ describe('deleteOfflineMaps', () => {
 
     expect(services.mapProvider.offlinePacks.size).toBe(0);
     expect(services.tileSource.retainedTiles.size).toBe(0);
+  });
+
+  it('stops a save that is still downloading', async () => {
+    const services = createServices();
+    const save = saveOfflineMaps(services, DOCUMENT, jest.fn());
+
+    await deleteOfflineMaps(services, PROJECT_ID);
+
+    expect(await save).toBe(false);
+    expect(services.tileSource.retainedTiles.size).toBe(0);
+    expect(services.mapProvider.offlinePacks.size).toBe(0);
   });
 
   it('resolves when the map service fails', async () => {

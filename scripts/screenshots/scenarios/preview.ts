@@ -34,7 +34,7 @@ export const scenarios: Scenario[] = [
       await capture('preview-leg');
       await showSegment(page, document, ['closing', 0, 1]);
       await capture('preview-ended');
-      await showSegment(page, document, ['dwell', 5, 0.85]);
+      await showSegment(page, document, ['dwell', 3, 0.7]);
       await capture('preview-stop');
       await rotate();
       await page.waitForTimeout(SETTLE_MS);
@@ -60,7 +60,7 @@ export const scenarios: Scenario[] = [
     },
     async run({ page, controls, capture }) {
       await openPausedPreview(page);
-      await showSegment(page, (await controls.loadDocument('greece'))!, ['dwell', 0, 0.85]);
+      await showSegment(page, (await controls.loadDocument('greece'))!, ['dwell', 0, 0.8]);
       await capture('preview-one-stop-dark');
     },
   },

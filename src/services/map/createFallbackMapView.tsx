@@ -10,7 +10,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { colors, mapColors } from '@/styles/colors';
-import { fontFamilies, spacing } from '@/styles/tokens';
+import { fontFamilies, radii, spacing } from '@/styles/tokens';
 
 import type { Graphics, PictureViewHandle } from '../graphics/Graphics';
 import type { TileSource } from '../tiles/TileSource';
@@ -53,10 +53,12 @@ export function createFallbackMapView({
     }, [painter, content, frame, width, height, scale, isInteractive]);
     useLayoutEffect(() => painter.clearScene, [painter]);
 
-    const creditStyle = { bottom: bottomInset + spacing.xs, color: CREDIT_COLORS[content.theme] };
+    const backgroundColor = mapColors[content.theme].land;
+    const color = CREDIT_COLORS[content.theme];
+    const creditStyle = { bottom: bottomInset + spacing.xs, color, backgroundColor };
     return (
       <GestureDetector gesture={gesture}>
-        <View style={[size, { backgroundColor: mapColors[content.theme].land }]}>
+        <View style={[size, { backgroundColor }]}>
           <PictureView ref={pictureViewRef} size={size} />
           {!hasCreditOverlay && (
             <Text maxFontSizeMultiplier={1.3} style={[styles.credit, creditStyle]}>
@@ -73,6 +75,10 @@ const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
     right: spacing.screen,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    overflow: 'hidden',
+    borderRadius: radii.full,
     fontFamily: fontFamilies.medium,
     fontSize: 9,
     pointerEvents: 'none',

@@ -1,5 +1,7 @@
-import { getRestingTileLevel } from '@/flyover/tileLevels';
 import type { Point, Size } from '@/flyover/types';
+
+/** A still map draws tiles at 0.62 to 1.23 times their size, so no label outgrows the interface. */
+const STILL_LEVEL_BIAS = 0.7;
 
 /** Converts a view's size from screen points to the points of its frame. */
 export function getViewport({ width, height }: Size, scale: number): Size {
@@ -16,7 +18,6 @@ export function getScreenZoom(zoom: number, scale: number): number {
   return zoom + Math.log2(scale);
 }
 
-/** The tile level at which labels show near their designed size on screen. */
 export function getStillTileLevel(zoom: number, scale: number): number {
-  return getRestingTileLevel(getScreenZoom(zoom, scale));
+  return Math.max(0, Math.floor(getScreenZoom(zoom, scale) + STILL_LEVEL_BIAS));
 }
