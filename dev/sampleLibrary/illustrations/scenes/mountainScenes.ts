@@ -1,4 +1,5 @@
 import type { Canvas } from '../createCanvas';
+import { PALETTES } from '../palettes';
 import { drawCabin } from '../parts/buildings';
 import {
   drawHills,
@@ -24,7 +25,7 @@ import {
 
 function drawPeaksScene(canvas: Canvas): Markup {
   const { width, height, palette, getRandom, getShadedColor } = canvas;
-  const hasSnow = palette.ambientShare < 0.1;
+  const hasSnow = palette === PALETTES.day;
   const drawCloudBank = (y: number) => [
     repeatMarkup(width / 70 + 1, (index) =>
       fillCircle(index * 70, y + getRandom(0, 40), getRandom(50, 85), palette.cloud),
