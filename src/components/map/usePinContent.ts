@@ -26,7 +26,7 @@ function buildPinContent(skia: SkiaApi, theme: MapTheme, positions: number[][]):
       features: positions.map((coordinates) => ({
         type: 'Feature',
         geometry: { type: 'Point', coordinates },
-        properties: { stopIndex: 0, spriteId: PIN_SPRITE_ID, minZoom: 0, diameter: 0 },
+        properties: { stopIndex: 0, spriteId: PIN_SPRITE_ID, minZoom: 0 },
       })),
     },
   };

@@ -45,7 +45,7 @@ const CONTENT: MapContent = {
     type: 'FeatureCollection',
     features: STOPS.map((coordinates, stopIndex) => ({
       type: 'Feature',
-      properties: { stopIndex, spriteId: 'marker', minZoom: 0, diameter: 36 },
+      properties: { stopIndex, spriteId: 'marker', minZoom: 0 },
       geometry: { type: 'Point', coordinates },
     })),
   },
