@@ -55,7 +55,7 @@ export function TextField({
         {...props}
       />
       {showsCounter && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.counter}>
           {countCharacters(value)}/{maxCharacterCount}
         </Text>
       )}
@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.control,
   },
+  counter: { alignSelf: 'flex-end', marginBottom: spacing.lg },
   input: { paddingVertical: spacing.lg },
 });

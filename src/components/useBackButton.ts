@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While the component is mounted, Android's back button calls `onBack` instead of navigating. */
 export function useBackButton(onBack: () => void): void {
   const handleBackPress = useEffectEvent(onBack);
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBackPress();
       return true;

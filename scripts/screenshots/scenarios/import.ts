@@ -22,6 +22,7 @@ export const scenarios: Scenario[] = [
       await capture('import-progress');
       await controls.resumeCalls('photoLibrary');
       await page.getByText('Your route is ready').waitFor();
+      await page.locator('canvas').waitFor();
       await capture('import-summary');
     },
   },

@@ -24,6 +24,7 @@ export const scenarios: Scenario[] = [
       await capture('stop-editor-add-photos');
       await pressButton(page, 'Done');
       await pressButton(page, /^Marker, /);
+      await capture('stop-editor-marker-default');
       await page.getByRole('radio', { name: 'Emoji' }).click();
       await capture('stop-editor-marker');
       await pressButton(page, 'Done');

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useImperativeHandle, useMemo, useState } from 'react';
+import { type Ref, useCallback, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { LibraryDay } from '@/services/photoImport/groupAssetsByDay';
+import type { LibraryAsset } from '@/services/photoLibrary/PhotoLibrary';
 import { useApp } from '@/stores/AppContext';
 import type { SelectionStore } from '@/stores/selectionStore';
 
@@ -34,6 +35,12 @@ export function PhotoGrid({ ref, days, selectionStore }: PhotoGridProps) {
   const layout = useMemo(() => buildGridLayout(days, size.width), [days, size.width]);
   const [list, setList] = useState<FlashListRef<GridRow> | null>(null);
   const [dragSelection] = useState(() => createDragSelection(selectionStore, reportChange));
+  const handleToggle = useCallback(
+    (asset: LibraryAsset) => {
+      if (!dragSelection.ownsPress()) toggleAsset(asset);
+    },
+    [dragSelection, toggleAsset],
+  );
 
   useImperativeHandle(ref, () => ({
     scrollToDay(day) {
@@ -54,7 +61,9 @@ export function PhotoGrid({ ref, days, selectionStore }: PhotoGridProps) {
         getScrollOffset: () => list.getAbsoluteLastScrollOffset(),
         scrollTo: (offset) => list.scrollToOffset({ offset, animated: false }),
       };
-      dragSelection.startDrag(grid, event);
+      // The gesture starts only past the threshold, which can already be over the next photo.
+      const offsetX = Math.sign(event.velocityX) * DRAG_THRESHOLD;
+      dragSelection.startDrag(grid, { x: event.x - offsetX, y: event.y });
     })
     .onUpdate(dragSelection.moveDrag)
     .onFinalize(dragSelection.endDrag);
@@ -85,7 +94,7 @@ export function PhotoGrid({ ref, days, selectionStore }: PhotoGridProps) {
             label={`Photo ${row.indexInDay + columnIndex + 1} of ${row.day.assets.length}, ${title}`}
             size={layout.cellSize}
             selectionStore={selectionStore}
-            onToggle={toggleAsset}
+            onToggle={handleToggle}
           />
         ))}
       </View>

@@ -6,6 +6,7 @@ import { formatCount } from '@/formatting/text';
 import type { LibraryDay } from '@/services/photoImport/groupAssetsByDay';
 import { useApp } from '@/stores/AppContext';
 import { LIMIT_MESSAGES } from '@/stores/describeSaveError';
+import { useExtendPhotoAccess } from '@/stores/hooks/useExtendPhotoAccess';
 import type { SelectionStore } from '@/stores/selectionStore';
 import { spacing } from '@/styles/tokens';
 import { type AssetReading, MAX_PHOTO_COUNT } from '@/types';
@@ -34,13 +35,14 @@ interface PhotoPickerProps {
 
 export function PhotoPicker(props: PhotoPickerProps) {
   const { selectionStore, isLimited, confirmVerb, onConfirm, onClose } = props;
-  const { services, snackbarStore, libraryStore } = useApp();
+  const { services, snackbarStore } = useApp();
   const { pickFromAlbums } = services.photoLibrary;
   const { showMessage } = snackbarStore.getState();
   const { capacity, clearSelection } = selectionStore.getState();
   const selectedCount = useStore(selectionStore, (state) => state.selection.size);
   const { selectDateRange } = useSelectionActions(selectionStore);
   const { status, days } = useLibraryDays();
+  const extendPhotoAccess = useExtendPhotoAccess();
   const gridRef = useRef<PhotoGridHandle>(null);
   const [isPickingDates, setIsPickingDates] = useState(false);
   const [isInAlbums, setIsInAlbums] = useState(false);
@@ -62,13 +64,6 @@ export function PhotoPicker(props: PhotoPickerProps) {
       );
     }
     setIsInAlbums(false);
-  }
-
-  function chooseMore() {
-    services.photoLibrary
-      .extendLimitedAccess()
-      .then(libraryStore.getState().refreshPermission)
-      .catch(() => showMessage('To share more photos, open Milereel in your phone’s Settings.'));
   }
 
   function handleDateRange(rangeDays: LibraryDay[]) {
@@ -119,7 +114,7 @@ export function PhotoPicker(props: PhotoPickerProps) {
           <Notice
             icon="lock-outline"
             message="Milereel sees only the photos you’ve shared with it."
-            action={{ label: 'Choose more', onPress: chooseMore }}
+            action={{ label: 'Choose more', onPress: extendPhotoAccess }}
           />
         </View>
       )}

@@ -6,6 +6,7 @@ import { findAssetIndex, type GridLayout, listAssetsBetween } from './gridLayout
 /** Within this distance of the grid's top or bottom edge, a drag scrolls it. */
 const EDGE_HEIGHT = 64;
 const MAX_SCROLL_STEP = 14;
+const RELEASE_WINDOW_MS = 100;
 
 export interface DraggedGrid {
   layout: GridLayout;
@@ -44,6 +45,7 @@ export function createDragSelection(
 ) {
   const { selectAssets, deselectAssets } = selectionStore.getState();
   let drag: Drag | null = null;
+  let endedAt = 0;
 
   function moveDrag(pointer: Point) {
     if (!drag) return;
@@ -79,8 +81,15 @@ export function createDragSelection(
   }
 
   function endDrag() {
+    if (!drag) return;
     drag = null;
+    endedAt = Date.now();
   }
 
-  return { startDrag, moveDrag, endDrag };
+  /** The release that ends a drag can also arrive as a press on its first photo. */
+  function ownsPress() {
+    return drag !== null || Date.now() - endedAt < RELEASE_WINDOW_MS;
+  }
+
+  return { startDrag, moveDrag, endDrag, ownsPress };
 }

@@ -21,7 +21,7 @@ import { radii, spacing } from '@/styles/tokens';
 import { JourneyFigures } from './JourneyFigures';
 import { NoLocations } from './NoLocations';
 
-const MAP_HEIGHT_SHARE = 0.42;
+const MAP_HEIGHT_SHARE = 0.38;
 
 export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSummary'>) {
   const { projectId, unreadableCount } = route.params;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,11 +18,14 @@ import { ProjectList } from './ProjectList';
 import { Welcome } from './Welcome';
 
 export function LandingScreen({ navigation }: ScreenProps<'Landing'>) {
-  const { projectStore, snackbarStore } = useApp();
+  const { services, projectStore, snackbarStore } = useApp();
   const summaries = useStore(projectStore, (state) => state.summaries);
   const { settings, updateSettings } = useSettings();
   const [action, setAction] = useState<ProjectAction | null>(null);
   const isEmpty = summaries.length === 0;
+
+  // Every map needs these fonts, and reports it if they fail to load.
+  useEffect(() => void services.graphics.loadFonts().catch(() => undefined), [services]);
 
   async function openProject(projectId: string, routeName: 'Timeline' | 'Preview') {
     try {

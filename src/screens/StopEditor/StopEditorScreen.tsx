@@ -156,7 +156,7 @@ export function StopEditorScreen({ navigation, route: { params } }: ScreenProps<
       {saver.isConfirmingExit && (
         <ConfirmDialog
           title="Discard your changes?"
-          message="You’ve changed this stop without saving it."
+          message="This stop has changes that aren’t saved."
           confirmLabel="Discard changes"
           cancelLabel="Keep editing"
           onConfirm={saver.confirmExit}

@@ -15,7 +15,7 @@ import type { StopDraftEditor } from './useStopDraft';
 
 const LOOKUP_MESSAGES = {
   running: 'Finding the name…',
-  failed: 'We’ll fill in the name as soon as we can look it up.',
+  failed: 'We’ll fill in the name when we can.',
 };
 
 interface StopNameFieldProps {
