@@ -7,7 +7,6 @@ import type { Journey, MapAppearance } from '@/types';
 import { computeMinZooms } from './map/markerOverlap';
 import { createMarkerSprite, getMarkerSpriteId, getStopIconName } from './map/markerSprites';
 import { createRouteSprites } from './map/routeSprites';
-import { MARKER_DIAMETERS } from './mapStyle';
 import type { DrawingTools, MapContent, PhotoImageLookup } from './types';
 
 interface MapContentOptions extends DrawingTools {
@@ -36,7 +35,7 @@ export function buildMapContent(options: MapContentOptions): MapContent {
   const vehicles = new Set(journey.legs.map((leg) => leg.vehicle));
   const sprites = createRouteSprites(options, vehicles, mapColors[appearance.mapTheme].route);
 
-  const markers = listStopMarkers(journey, appearance).map(({ choice, assetUri }, stopIndex) => {
+  const spriteIds = listStopMarkers(journey, appearance).map(({ choice, assetUri }, stopIndex) => {
     const subject = {
       choice,
       stopNumber: stopIndex + 1,
@@ -45,11 +44,11 @@ export function buildMapContent(options: MapContentOptions): MapContent {
     };
     const spriteId = getMarkerSpriteId(subject);
     if (!sprites.has(spriteId)) sprites.set(spriteId, createMarkerSprite(options, subject));
-    const position = route.stopPositions[stopIndex]!;
-    const diameter = MARKER_DIAMETERS[choice.markerStyle];
-    return { spriteId, position, diameter, point: projectToWorld(...position) };
+    return spriteId;
   });
-  const minZooms = computeMinZooms(markers);
+  const minZooms = computeMinZooms(
+    route.stopPositions.map(([lon, lat]) => projectToWorld(lon, lat)),
+  );
 
   return {
     theme: appearance.mapTheme,
@@ -64,10 +63,10 @@ export function buildMapContent(options: MapContentOptions): MapContent {
     },
     markers: {
       type: 'FeatureCollection',
-      features: markers.map(({ spriteId, diameter, position }, stopIndex) => ({
+      features: spriteIds.map((spriteId, stopIndex) => ({
         type: 'Feature',
-        properties: { stopIndex, spriteId, diameter, minZoom: minZooms[stopIndex]! },
-        geometry: { type: 'Point', coordinates: position },
+        properties: { stopIndex, spriteId, minZoom: minZooms[stopIndex]! },
+        geometry: { type: 'Point', coordinates: route.stopPositions[stopIndex]! },
       })),
     },
   };

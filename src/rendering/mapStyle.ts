@@ -10,7 +10,7 @@ export const ROUTE_CASING_WIDTH = 11;
 export const ROUTE_OUTLINE_WIDTH = 4;
 export const ROUTE_OUTLINE_OPACITY = 0.7;
 
-/** The untravelled part of the current leg, in the route's colour. */
+/** The untravelled part of the current leg, in the route's colour. It fades with the vehicle. */
 export const DOTTED_LINE_WIDTH = 5;
 export const DOTTED_LINE_SPACING = 13;
 export const DOTTED_LINE_OPACITY = 0.7;

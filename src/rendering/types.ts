@@ -25,8 +25,6 @@ export interface MarkerProperties {
   stopIndex: number;
   /** A key of `MapContent.sprites` that describes the picture, such as `number:3` or `emoji:🌵`. */
   spriteId: string;
-  /** In points. */
-  diameter: number;
   /** Below this zoom the marker would cover another, so it is drawn as a dot. */
   minZoom: number;
 }

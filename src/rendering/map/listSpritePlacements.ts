@@ -48,7 +48,8 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
     const marker = markers[stopIndex]!;
     const focus = markers[focusIndex];
     if (!focus || stopIndex === focusIndex) return 1;
-    return getScaleAtZoom(camera.zoom, Math.max(marker.minZoom, getSeparationZoom(marker, focus)));
+    const minZoom = Math.max(marker.minZoom, getSeparationZoom(marker.point, focus.point));
+    return getScaleAtZoom(camera.zoom, minZoom);
   }
 
   const dots: SpritePlacement[] = [];

@@ -1,32 +1,25 @@
 import { TILE_SIZE_POINTS } from '@/flyover/mercator';
 import type { Point } from '@/flyover/types';
 
+/** In points. Numbers are apart at this distance, and photos overlap only at their rims. */
+const MIN_MARKER_DISTANCE = 42;
+
 /** Above any camera's zoom, for markers at one location. Finite, so that it survives JSON. */
 const UNREACHABLE_ZOOM = 24;
 
-/** In points. The route shows between two markers. */
-const MARKER_GAP = 6;
-
-export interface MarkerFootprint {
-  /** World units. */
-  point: Point;
-  diameter: number;
+/** The zoom above which markers at two world points are both readable. */
+export function getSeparationZoom(first: Point, second: Point): number {
+  const distanceAtZoomZero = Math.hypot(first.x - second.x, first.y - second.y) * TILE_SIZE_POINTS;
+  return Math.min(UNREACHABLE_ZOOM, Math.log2(MIN_MARKER_DISTANCE / distanceAtZoomZero));
 }
 
-/** The zoom above which two markers do not overlap. */
-export function getSeparationZoom(first: MarkerFootprint, second: MarkerFootprint): number {
-  const distance = Math.hypot(first.point.x - second.point.x, first.point.y - second.point.y);
-  const minDistance = (first.diameter + second.diameter) / 2 + MARKER_GAP;
-  return Math.min(UNREACHABLE_ZOOM, Math.log2(minDistance / (distance * TILE_SIZE_POINTS)));
-}
-
-/** For each marker, the zoom below which it overlaps an earlier marker that is still whole. */
-export function computeMinZooms(markers: MarkerFootprint[]): number[] {
+/** For each world point, the zoom below which its marker covers an earlier one that is whole. */
+export function computeMinZooms(points: Point[]): number[] {
   const minZooms: number[] = [];
-  for (const marker of markers) {
+  for (const point of points) {
     let minZoom = 0;
     minZooms.forEach((earlierMinZoom, earlierIndex) => {
-      const separationZoom = getSeparationZoom(marker, markers[earlierIndex]!);
+      const separationZoom = getSeparationZoom(point, points[earlierIndex]!);
       if (separationZoom >= earlierMinZoom) minZoom = Math.max(minZoom, separationZoom);
     });
     minZooms.push(minZoom);
