@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Journey, type Orientation, type Position, type Vehicle } from '@/types';
 

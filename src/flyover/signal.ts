@@ -22,9 +22,14 @@ export function erodeSignal(signal: number[], radius: number): number[] {
 }
 
 /** The maximum within `radius` samples of each sample. */
-export function dilateSignal(signal: number[], radius: number): number[] {
+function dilateSignal(signal: number[], radius: number): number[] {
   const padded = padSignal(signal, radius);
   return signal.map((_, index) => Math.max(...padded.slice(index, index + 2 * radius + 1)));
+}
+
+/** Flattens the peaks that are narrower than twice `radius`, and changes nothing else. */
+export function removeShortPeaks(signal: number[], radius: number): number[] {
+  return dilateSignal(erodeSignal(signal, radius), radius);
 }
 
 function averageSignal(signal: number[], radius: number): number[] {

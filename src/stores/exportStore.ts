@@ -38,7 +38,7 @@ export interface ExportState {
   answerWarning(answer: WarningAnswer): void;
   /** Forgets the job, and cancels it if it runs. A video stays: a share target may still read it. */
   dismissJob(): void;
-  /** Calls `listener` with a rendered frame several times a second. Returns the unsubscribe function. */
+  /** Calls `listener` with some of the rendered frames. Returns the unsubscribe function. */
   subscribeToFrames(listener: (drawFrame: FrameDrawer) => void): () => void;
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { openExport, pressButton, waitForVideo } from '../../../test/e2e/support/exportSteps';
+import { openExport, waitForVideo } from '../../../test/e2e/support/exportSteps';
+import { pressButton } from '../../../test/e2e/support/pressButton';
 import type { Scenario } from '../Scenario';
 
 /** Lets a poster's tiles load. */

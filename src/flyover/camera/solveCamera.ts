@@ -12,7 +12,7 @@ const MAX_ZOOM_STEP = 4.7 / SAMPLE_RATE;
 const CORRECTED_PAN_SPEED = 0.95 * MAX_PAN_SPEED;
 /** Below this, zooming out would gain little, so the zoom is slowed instead. */
 const NEGLIGIBLE_FOCUS_SPEED = MAX_PAN_SPEED / 4;
-/** Each pass cuts a cause by at least 5%. Random trips need at most 10; this only bounds the loop. */
+/** Each pass cuts a cause by at least 5%, so a few suffice; this only bounds the loop. */
 const MAX_PASS_COUNT = 100;
 /** Samples over which a change of zoom speed is spread, before and after. */
 const SMOOTHING_RADIUS = 6;

@@ -58,7 +58,7 @@ export function ExportLayout({ title, onBack, picture, children, buttons }: Expo
 }
 
 const styles = StyleSheet.create({
-  topPicture: { flexGrow: 1, minHeight: 190 },
+  topPicture: { flexGrow: 1, minHeight: 96 },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   sideHeader: { flexDirection: 'row', alignItems: 'center' },

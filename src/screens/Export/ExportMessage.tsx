@@ -37,7 +37,7 @@ export function ExportMessage(props: ExportMessageProps) {
           <View style={styles.poster}>{poster}</View>
           <View style={[StyleSheet.absoluteFill, styles.iconLayer]}>
             <View style={[styles.iconTile, { backgroundColor: colors[`${tone}Container`] }]}>
-              <Icon name={icon} size={40} color={tone} />
+              <Icon name={icon} size={32} color={tone} />
             </View>
           </View>
         </>
@@ -58,13 +58,13 @@ export function ExportMessage(props: ExportMessageProps) {
 }
 
 const styles = StyleSheet.create({
-  poster: { flex: 1, opacity: 0.45 },
+  poster: { flex: 1, opacity: 0.6 },
   iconLayer: { alignItems: 'center', justifyContent: 'center' },
   iconTile: {
-    padding: spacing.screen,
+    padding: spacing.lg,
     borderWidth: spacing.xs,
-    borderRadius: radii.hero,
+    borderRadius: radii.card,
     borderColor: colors.background,
   },
-  texts: { gap: spacing.sm, paddingTop: spacing.lg },
+  texts: { gap: spacing.sm, paddingTop: spacing.sm },
 });

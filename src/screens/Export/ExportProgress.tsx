@@ -22,7 +22,7 @@ interface ExportProgressProps {
 
 export function ExportProgress({ document, orientation, step, onBack }: ExportProgressProps) {
   const { cancelExport, skipLookups } = useApp().exportStore.getState();
-  const { title, detail } = describeStep(step);
+  const { title, detail, timeLeft } = describeStep(step);
 
   const renderFrame = (scale: number) =>
     step.kind === 'frames' ? (
@@ -58,13 +58,12 @@ export function ExportProgress({ document, orientation, step, onBack }: ExportPr
           </Text>
         </View>
         <ProgressBar label={title} progress={step.progress} />
-        <Text
-          color="textSecondary"
-          numberOfLines={step.kind === 'frames' ? 2 : undefined}
-          style={styles.detail}
-        >
-          {detail}
-        </Text>
+        <View style={styles.details}>
+          <Text color="textSecondary" numberOfLines={timeLeft ? 1 : undefined}>
+            {detail}
+          </Text>
+          {timeLeft && <Text color="textTertiary">{timeLeft}</Text>}
+        </View>
       </View>
     </ExportLayout>
   );
@@ -75,6 +74,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   title: { flex: 1 },
   percentage: { fontVariant: ['tabular-nums'] },
-  // Two lines are reserved, so that the picture keeps its size as place names come and go.
-  detail: { minHeight: 2 * typography.body.lineHeight },
+  // Two lines are reserved, so that the picture keeps its size from one step to the next.
+  details: { minHeight: 2 * typography.body.lineHeight },
 });

@@ -49,9 +49,9 @@ describe('the settings', () => {
     await renderExport(buildDocument(undefined, { lastExportOrientation: 'vertical' }));
     const window = Dimensions.get('window');
 
-    act(() => Dimensions.set({ window: { ...window, width: 844, height: 390 } }));
+    await act(async () => Dimensions.set({ window: { ...window, width: 844, height: 390 } }));
     const isPreselected = screen.queryByRole('radio', { name: 'Horizontal', checked: true });
-    act(() => Dimensions.set({ window }));
+    await act(async () => Dimensions.set({ window }));
 
     expect(isPreselected).not.toBeNull();
   });

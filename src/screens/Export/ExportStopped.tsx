@@ -33,7 +33,7 @@ function describeStoppedJob({ error, fps }: ExportJob, journey: Journey): Messag
     case 'storageFull': {
       const requiredBytes = getRequiredBytes(buildTiming(journey).durationSeconds, fps);
       return {
-        icon: 'harddisk-remove',
+        icon: 'cellphone-remove',
         tone: 'error',
         title: 'Not enough space',
         text: `This video needs about ${formatMegabytes(requiredBytes)} free on your phone. Clear some space, then retry.`,

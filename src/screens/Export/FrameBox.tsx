@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
   space: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   // Out of the layout flow, so that the card's size cannot change the space that it measures.
   card: { position: 'absolute', ...shadows.card },
-  clip: { flex: 1, overflow: 'hidden' },
+  // The tighter shadow outlines a frame whose top is as white as the page.
+  clip: { flex: 1, overflow: 'hidden', ...shadows.floating },
 });

@@ -45,7 +45,7 @@ export function OrientationPicker({ document, value, onChange }: OrientationPick
 }
 
 const styles = StyleSheet.create({
-  cards: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  cards: { flex: 1, minHeight: 170, flexDirection: 'row', gap: spacing.md },
   card: {
     flex: 1,
     gap: spacing.md,

@@ -20,10 +20,11 @@ export function formatMegabytes(byteCount: number): string {
 }
 
 /** Rounded coarsely, so that the text does not flicker. */
-function formatTimeLeft(seconds: number): string {
-  if (seconds < 5) return 'almost done';
-  if (seconds <= 55) return `about ${Math.ceil(seconds / 5) * 5} seconds left`;
-  return `about ${formatCount(Math.round(seconds / 60), 'minute')} left`;
+function formatTimeLeft(seconds: number | null): string {
+  if (seconds === null) return 'Working out the time left…';
+  if (seconds < 5) return 'Almost done';
+  if (seconds <= 55) return `About ${Math.ceil(seconds / 5) * 5} seconds left`;
+  return `About ${formatCount(Math.round(seconds / 60), 'minute')} left`;
 }
 
 function describeSubject(subject: FrameSubject): string {
@@ -39,23 +40,26 @@ function describeSubject(subject: FrameSubject): string {
   }
 }
 
-export function describeStep(step: ProgressStep): { title: string; detail: string } {
+export function describeStep(step: ProgressStep): {
+  title: string;
+  detail: string;
+  timeLeft?: string;
+} {
   switch (step.kind) {
     case 'lookups':
       return {
         title: 'Finding names and roads',
-        detail: `${step.remainingCount} to go. If you export now, the video shows coordinates and straight lines for those.`,
+        detail: `${step.remainingCount} to go. If you export now, the video shows coordinates and straight lines instead.`,
       };
     case 'photos':
       return { title: 'Preparing photos', detail: 'Your photos stay on this phone.' };
     case 'tiles':
       return { title: 'Getting the map', detail: 'Downloading the map along your route.' };
-    case 'frames': {
-      const timeLeft = step.remainingSeconds === null ? [] : formatTimeLeft(step.remainingSeconds);
+    case 'frames':
       return {
         title: 'Making your reel',
-        detail: [describeSubject(step.subject)].concat(timeLeft).join(' · '),
+        detail: describeSubject(step.subject),
+        timeLeft: formatTimeLeft(step.remainingSeconds),
       };
-    }
   }
 }

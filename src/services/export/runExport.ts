@@ -16,6 +16,9 @@ import type { ExportOmissions, ExportStep, WarningAnswer } from './ExportStep';
 import { loadVideoPhotos, type VideoJpegs } from './loadVideoPhotos';
 import { getRequiredBytes } from './videoFormat';
 
+/** In video time, so that the thumbnail costs a fixed share of the export on any phone. */
+const THUMBNAIL_INTERVAL_SECONDS = 0.5;
+
 export type ExportServices = Pick<
   Services,
   'device' | 'exportFiles' | 'graphics' | 'photoLibrary' | 'tileSource' | 'videoEncoder'
@@ -110,6 +113,7 @@ export async function runExport(options: RunExportOptions): Promise<ExportResult
   const document = { project, journey };
   const scene = await createScene({ services, document, plan: schedule, jpegs });
   const startTime = Date.now();
+  let nextThumbnailSeconds = 0;
   try {
     await encodeVideo({
       services,
@@ -125,6 +129,8 @@ export async function runExport(options: RunExportOptions): Promise<ExportResult
           subject: getFrameSubject(schedule.segments[state.segmentIndex]!, journey.stops),
           remainingSeconds: estimateRemainingSeconds((Date.now() - startTime) / 1000, progress),
         });
+        if (state.timeSeconds < nextThumbnailSeconds) return;
+        nextThumbnailSeconds = state.timeSeconds + THUMBNAIL_INTERVAL_SECONDS;
         onFrame((canvas) => scene.drawFrame(canvas, state));
       },
     });

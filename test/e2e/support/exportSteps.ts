@@ -1,13 +1,10 @@
 import type { Page } from 'playwright-core';
 
+import { pressButton } from './pressButton';
 import { openTimeline } from './timelineSteps';
 
 /** Chromium without a GPU renders about ten frames a second. */
 const EXPORT_TIMEOUT_MS = 600_000;
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** Opens the Export screen of the first project on Landing. */
 export async function openExport(page: Page): Promise<void> {
