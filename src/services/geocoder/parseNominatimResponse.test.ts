@@ -16,6 +16,7 @@ describe('city', () => {
     ['Chiang Mai City Municipality', 'Chiang Mai'],
     ['Perímetro Urbano Medellín', 'Medellín'],
     ['Municipal Unit of Nafplio', 'Nafplio'],
+    ['Jaipur Municipal Corporation', 'Jaipur'],
     ['Halle (Saale)', 'Halle'],
     ['Biel/Bienne', 'Biel'],
     ['Bolzano - Bozen', 'Bolzano'],
@@ -51,6 +52,10 @@ describe('city', () => {
     ['Porto', { village: 'Bonfim', city: 'Porto', county: 'Porto' }],
     ['Whitby', { suburb: 'West Cliff', town: 'Whitby', city: 'Scarborough', country_code: 'gb' }],
     ['Bo Phut', { suburb: 'Bo Phut Subdistrict', town: 'Ko Samui District' }],
+    ['Dingle', { city_district: 'Dingle ED', city: 'Kenmare Municipal District' }],
+    ['Elounta', { city_district: 'Community of Elounta', city: 'Agios Nikolaos Municipal Unit' }],
+    ['Corfu', { county: 'Corfu Regional Unit' }],
+    ['Northern District', { state: 'Northern District' }],
     ['Vik', { hamlet: 'Vik', municipality: 'Mýrdalshreppur' }],
     ['Inyo County', { county: 'Inyo County', state: 'California' }],
     ['Alaska', { county: 'Nome Census Area', state: 'Alaska' }],
@@ -81,11 +86,21 @@ describe('city', () => {
 
     expect(parsePlace({ county: 'Washington County' }, park)?.city).toBe('Zion National Park');
   });
+
+  test('prefers a viewpoint to its county', () => {
+    const viewpoint = { category: 'tourism', type: 'viewpoint', name: 'Tunnel View' };
+
+    expect(parsePlace({ county: 'Mariposa County' }, viewpoint)?.city).toBe('Tunnel View');
+  });
 });
 
 describe('area', () => {
   test.each<[string | null, Address]>([
     ['Trastevere', { suburb: 'Trastevere', city_district: 'Municipio Roma I', city: 'Rome' }],
+    ['Trevi', { quarter: 'Trevi', suburb: 'Municipio Roma I', city: 'Rome' }],
+    ['Ponte', { suburb: 'Rione V Ponte', city: 'Rome' }],
+    ['San Polo', { neighbourhood: 'San Polo', suburb: 'Venezia-Murano-Burano', city: 'Venice' }],
+    ['Stein', { village: 'Stein (AG)' }],
     ['Montmartre', { neighbourhood: 'Quartier de Montmartre', suburb: 'Paris 18e', city: 'Paris' }],
     ['Asakusa', { neighbourhood: 'Asakusa 2-chome', city: 'Taito', [ISO_CODE]: 'JP-13' }],
     ['Gion', { quarter: 'Gion', suburb: 'Higashiyama Ward', city: 'Kyoto' }],

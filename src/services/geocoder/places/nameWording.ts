@@ -17,7 +17,8 @@ const MUNICIPAL_WORDING = createWordingPattern(
   ],
   [
     ' (?:(?:City|Town|Subdistrict|Metropolitan|Local) )?Municipality| City Council',
-    ' (?:Metropolitan|Special) City| Capital (?:City|District)|-Capitale?|,? Distrito Capital',
+    ' (?:City|Municipal) Corporation',
+    ' (?:(?:Sub-)?Metropolitan|Special) City| Capital (?:City|District)|-Capitale?|,? Distrito Capital',
     ' kommune?| kunta| linn| ciudad|-si',
   ],
 );
@@ -43,10 +44,12 @@ const DISTRICT_WORDING = createWordingPattern(
 const AREA_WORDING = createWordingPattern(
   [
     'KG |Katastralgemeinde |Ortsbezirk |Stadtbezirk |Gradska četvrt |Mjesni odbor |Četrtna skupnost |obvod |Mestská časť |Městská část ',
-    'Quartier (?:du |de (?!la |l.))|London Borough of |Phường |ตำบล|แขวง',
+    'Quartier (?:du |de (?!la |l.))|(?:Rione|Quartiere) [IVXL]+ ',
+    'London Borough of |Community of |Phường |ตำบล|แขวง',
   ],
   [
     ' Sub-?district| Ward| Mahallesi| stadsdelsområde| distrikt| linnaosa',
+    '(?: Urban| Rural)? (?:D?ED|Electoral Division)',
     '[ -]\\d+[ -]?ch[oō]me|[一二三四五六七八九十\\d]+丁目',
   ],
 );
@@ -59,7 +62,9 @@ const INFLECTED_SCRIPT = /[\u0370-\u052f\u2e80-\ud7ff]/;
 
 /** Reduces "Biel/Bienne", "纽约;紐約" and "澳門 Macau" to one name. */
 export function selectFirstName(value: string): string {
-  const firstName = value.split(/;|\/| - /)[0]?.trim() || value;
+  const [firstPart = ''] = value.split(/;|\/| - /);
+  // A single letter is part of a code, as in "K/E Ward".
+  const firstName = /^[A-Z]?$/.test(firstPart.trim()) ? value : firstPart.trim();
   const latinName = firstName
     .split(' ')
     .filter((word) => !NON_LATIN_LETTER.test(word))

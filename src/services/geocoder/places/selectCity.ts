@@ -1,7 +1,7 @@
 import { isDistrictName, simplifyDistrictName, simplifyName } from './nameWording';
 import { type Address, listValues, type NominatimResult } from './NominatimResult';
 import { selectMetropolis } from './selectMetropolis';
-import { selectDestinationName } from './selectSpot';
+import { selectDestinationName, selectSightName } from './selectSpot';
 
 const CITY_PART_KEYS = ['borough', 'city_district', 'suburb'];
 const REGION_KEYS = [
@@ -17,7 +17,14 @@ const REGION_KEYS = [
 ];
 
 /** Census areas and the like, which nobody names as a destination. */
-const UNINFORMATIVE_REGION = /^Unorgani[sz]ed |^Division No|Census Area$/;
+const UNINFORMATIVE_REGION = /^Unorgani[sz]ed |^Division No|Census Area$|Administrative Okrug$/;
+
+/** A traveller says "Corfu", not "Corfu Regional Unit", but needs all of "Northern District". */
+const REGION_WORDING =
+  /^(?!North|South|East|West|Central|Federal)(.+) (?:District|Regional Unit|Regency|Tehsil)$/;
+
+/** The smallest administrative units of Thailand, Ireland and Greece carry a settlement's name. */
+const SUBDISTRICT = /Sub-?district$|^ตำบล| D?ED$|Electoral Division$|^Community of /;
 
 /**
  * In the countryside, `city` and `town` are often a merged municipality, so the smallest settlement
@@ -43,7 +50,9 @@ function selectSettlement(address: Address): string | null {
 /** For an address whose settlement keys hold only districts, or nothing. */
 function selectDistrict(address: Address): string | null {
   const [district] = listValues(address, ['village', 'town', 'city']);
-  const subdistrict = address.suburb?.match(/Sub-?district$|^ตำบล/) ? address.suburb : undefined;
+  const subdistrict = listValues(address, ['suburb', 'city_district']).find((name) =>
+    SUBDISTRICT.test(name),
+  );
   if (district) return simplifyDistrictName(subdistrict ?? district);
 
   const { municipality } = address;
@@ -58,16 +67,17 @@ function selectDistrict(address: Address): string | null {
 
 function selectRegion(address: Address): string | null {
   const region = listValues(address, REGION_KEYS).find((name) => !UNINFORMATIVE_REGION.test(name));
-  return region ? simplifyName(region) : null;
+  return region ? simplifyName(region).replace(REGION_WORDING, '$1') : null;
 }
 
-/** The name that a traveller gives as the destination: a settlement, else a park or a region. */
+/** The name that a traveller gives as the destination: a settlement, else a sight or a region. */
 export function selectCity(result: NominatimResult): string | null {
   return (
     selectMetropolis(result) ??
     selectSettlement(result.address) ??
     selectDestinationName(result) ??
     selectDistrict(result.address) ??
+    selectSightName(result) ??
     selectRegion(result.address)
   );
 }

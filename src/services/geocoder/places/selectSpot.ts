@@ -15,6 +15,14 @@ const DESTINATION_TAGS: TagFilter = {
   waterway: /^waterfall$/,
 };
 
+/** Outside any settlement, these say more about a stop than its county does. */
+const SIGHT_TAGS: TagFilter = {
+  highway: /^trailhead$/,
+  historic: /^(archaeological_site|castle|fort|monastery|ruins)$/,
+  man_made: /^(lighthouse|observatory)$/,
+  tourism: /^(attraction|museum|theme_park|viewpoint)$/,
+};
+
 /** Objects that travellers visit. The nearest object is as often a bench, a shop or a house. */
 const LANDMARK_TAGS: TagFilter = {
   aerialway: /^station$/,
@@ -66,6 +74,10 @@ function selectLandmarkName(result: NominatimResult): string | null {
 /** The name of a park, an airport or a natural feature. */
 export function selectDestinationName(result: NominatimResult): string | null {
   return result.name && hasTag(result, DESTINATION_TAGS) ? selectFirstName(result.name) : null;
+}
+
+export function selectSightName(result: NominatimResult): string | null {
+  return hasTag(result, SIGHT_TAGS) ? selectObjectName(result.name) : null;
 }
 
 /** The landmark at a reverse lookup's coordinates, else the street, and never a private address. */
