@@ -9,6 +9,8 @@ import { getWallClockOffsetMs, isValidOffset } from './utcOffset';
 const LOCAL_ZONE_TOLERANCE_MS = 10 * millisecondsInMinute;
 /** Stricter, because a stale fix can resemble the offset of another zone by chance. */
 const OTHER_ZONE_TOLERANCE_MS = 5 * millisecondsInMinute;
+/** Stricter again, because a fix that is half an hour old is more common than such a home zone. */
+const FRACTIONAL_ZONE_TOLERANCE_MS = millisecondsInMinute;
 
 const FRACTIONAL_OFFSETS_MS = [
   -9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75,
@@ -43,5 +45,9 @@ export function confirmGpsOffset(times: ExifTimes, coordinates: Coordinates | nu
       ? FRACTIONAL_OFFSETS_MS
       : [zoneOffsetMs + roundToMultiple(measuredMs - zoneOffsetMs, millisecondsInHour)]),
   ];
-  return candidatesMs.find((offsetMs) => isWithin(offsetMs, OTHER_ZONE_TOLERANCE_MS)) ?? null;
+  return (
+    candidatesMs.find((offsetMs) => isWithin(offsetMs, OTHER_ZONE_TOLERANCE_MS)) ??
+    FRACTIONAL_OFFSETS_MS.find((offsetMs) => isWithin(offsetMs, FRACTIONAL_ZONE_TOLERANCE_MS)) ??
+    null
+  );
 }

@@ -56,6 +56,12 @@ describe('order of sources', () => {
     expect(resolveTime(reading)).toBe(Date.parse(`2026-07-01T${expectedTime}Z`));
   });
 
+  test('uses the digitised time when the original time is absent', () => {
+    const exif = { DateTimeDigitized: '2026:07:01 12:00:00' };
+
+    expect(resolveTime({ location: PARIS, exif })).toBe(Date.parse('2026-07-01T10:00Z'));
+  });
+
   test('never uses the modification time', () => {
     expect(resolveTime({ location: PARIS, exif: { DateTime: '2026:07:01 12:00:00' } })).toBeNull();
   });
@@ -69,6 +75,7 @@ describe('GPS time', () => {
   test.each([
     ['a fix 9 minutes old', PARIS, buildGpsTime('09:51:00'), '10:00'],
     ['a clock on home time', DELHI, buildGpsTime('10:59:00'), '11:00'],
+    ['a clock on a half-hour home time', PARIS, buildGpsTime('06:29:50'), '06:30'],
     ['a clock that shows PM for AM', DELHI, buildGpsTime('18:30:10'), '18:30'],
     ['a time without a date', PARIS, { GPSTimeStamp: '15:59:58.5' }, '16:00'],
     ['a quarter-hour zone without a location', null, buildGpsTime('06:15:00'), '06:15'],
@@ -86,6 +93,10 @@ describe('capture time in Paris', () => {
   test.each([
     ['hour 24 as the first hour of that date', '2019:01:01 24:04:20', '2018-12-31T23:04:20Z'],
     ['dots and extra spaces', '2026.07.01  12:00:00', '2026-07-01T10:00Z'],
+    ['spaces in place of zeros', '2026: 7: 1  9: 5: 0', '2026-07-01T07:05Z'],
+    ['a colon before the time', '2026:07:01:12:00:00', '2026-07-01T10:00Z'],
+    ['a 12-hour clock', '2026:07:01 3:00:00 PM', '2026-07-01T13:00Z'],
+    ['an appended offset in whole hours', '2026-07-01T12:00:00GMT+9', '2026-07-01T03:00Z'],
     ['an appended offset', '2026-07-01T12:00:00-03:00', '2026-07-01T15:00Z'],
     ['a skipped hour with the winter offset', '2026:03:29 02:30:00', '2026-03-29T01:30Z'],
     ['the hour after the clocks advance', '2026:03:29 03:30:00', '2026-03-29T01:30Z'],
