@@ -9,10 +9,10 @@ import type {
   Vehicle,
 } from '@/types';
 
-import { buildRoadPath, hasSameCoordinateKey } from '../legs/legPath';
+import { buildRoadPath } from '../legs/legPath';
 import { getRoutingProfile } from '../legs/vehicleRules';
 import { assignStopNames } from '../naming/assignStopNames';
-import { roundCoordinates } from '../naming/coordinateText';
+import { hasSameCoordinateKey, roundCoordinates } from '../naming/coordinateText';
 import { changeLegs, PENDING_ROUTE } from './legEdits';
 import { toStopPlaceFields } from './stopPlace';
 

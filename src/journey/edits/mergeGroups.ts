@@ -2,17 +2,27 @@ import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH, type Stop } from '@/types';
 
 import { orderStopPhotos } from '../grouping/photoOrder';
 import type { StopGroup } from '../grouping/stopGroups';
-import { normalizeText } from '../text';
+import { countCharacters } from '../text';
+import { MergedTextLimitError } from './MergedTextLimitError';
 import { markPhotoMoved } from './photoLists';
 
-function joinTexts(texts: string[], separator: string, maxLength: number): string {
-  const distinctTexts = new Set(texts.filter((text) => text !== ''));
-  return normalizeText([...distinctTexts].join(separator), maxLength);
+const TEXT_FORMATS = {
+  caption: { separator: ' · ', maxLength: MAX_CAPTION_LENGTH },
+  name: { separator: ' & ', maxLength: MAX_NAME_LENGTH },
+};
+
+/** Throws instead of truncating, so that a merge loses nothing that the user typed. */
+function joinTexts(field: MergedTextLimitError['field'], texts: string[]): string {
+  const { separator, maxLength } = TEXT_FORMATS[field];
+  const joinedText = [...new Set(texts)].filter((text) => text !== '').join(separator);
+  const length = countCharacters(joinedText);
+  if (length > maxLength) throw new MergedTextLimitError(field, length, maxLength);
+  return joinedText;
 }
 
 function combineStops(keptStop: Stop, stops: Stop[]): Stop {
   const typedNames = stops.map((stop) => (stop.nameSource === 'user' ? stop.placeName : ''));
-  const placeName = joinTexts(typedNames, ' & ', MAX_NAME_LENGTH);
+  const placeName = joinTexts('name', typedNames);
   const captions = stops.map((stop) => stop.caption);
   const times = stops
     .flatMap((stop) => [stop.arrivedAt, stop.departedAt])
@@ -20,7 +30,7 @@ function combineStops(keptStop: Stop, stops: Stop[]): Stop {
   return {
     ...keptStop,
     ...(placeName === '' ? null : { nameSource: 'user', placeName }),
-    caption: joinTexts(captions, ' · ', MAX_CAPTION_LENGTH),
+    caption: joinTexts('caption', captions),
     markerOverride:
       [keptStop, ...stops].find((stop) => stop.markerOverride)?.markerOverride ?? null,
     arrivedAt: times.length > 0 ? Math.min(...times) : null,

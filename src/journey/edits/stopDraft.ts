@@ -13,7 +13,7 @@ import {
 import { hasSameCoordinates, wrapLongitude } from '../geometry/sphere';
 import { PENDING_NAME } from '../grouping/fitStopToPhotos';
 import { createStop, listStopGroups, type StopGroup } from '../grouping/stopGroups';
-import { hasSameCoordinateKey } from '../legs/legPath';
+import { hasSameCoordinateKey } from '../naming/coordinateText';
 import { getStopPhotos } from '../photoSelectors';
 import { applyChanges } from '../structuralSharing';
 import { normalizeText } from '../text';

@@ -11,6 +11,7 @@ import {
 } from '../../../test/journeyFixtures';
 import { getUnplacedPhotos } from '../photoSelectors';
 import { setLegVehicle } from './legEdits';
+import { MergedTextLimitError } from './MergedTextLimitError';
 import { deleteStop, mergeWithNextStop, moveStop, splitStop } from './stopEdits';
 
 const CASTLE = moveNorth(PORTO, 1000);
@@ -85,6 +86,13 @@ describe('mergeWithNextStop', () => {
     expect(mergeWithNextStop(captioned, lisbonId, context).stops[0]?.caption).toBe('Trams · Port');
   });
 
+  test('refuses to merge captions that together exceed the limit', () => {
+    const first = editStop(journey, 0, { caption: 'a'.repeat(40) });
+    const captioned = editStop(first, 1, { caption: 'b'.repeat(40) });
+
+    expect(() => mergeWithNextStop(captioned, lisbonId, context)).toThrow(MergedTextLimitError);
+  });
+
   test('keeps the typed name of the absorbed stop', () => {
     const named = editStop(journey, 0, {
       name: { source: 'user', placeName: 'Home', place: null },
@@ -118,6 +126,14 @@ describe('splitStop', () => {
       { ...PORTO, departedAt: getTripTime(48) },
       { ...CASTLE, arrivedAt: getTripTime(50) },
     ]);
+  });
+
+  test('restores the location of an absorbed stop when the other photos are split off', () => {
+    const merged = mergeWithNextStop(journey, lisbonId, context);
+
+    const { stops } = splitStop(merged, portoId, getPhotoIds(merged, 'b', 'c'), context);
+
+    expect(stops[0]).toMatchObject(LISBON);
   });
 
   test('returns the same journey when no photo would stay', () => {

@@ -1,7 +1,7 @@
-import type { Journey, JourneyContext, Photo, Stop } from '@/types';
+import type { Coordinates, Journey, JourneyContext, Photo, Stop } from '@/types';
 
 import { getMeanCoordinates } from '../geometry/meanCoordinates';
-import { listPhotoTimes } from '../grouping/fitStopToPhotos';
+import { listPhotoTimes, relocateStop } from '../grouping/fitStopToPhotos';
 import { createStop, hasLocation, isGroupedByRule, listStopGroups } from '../grouping/stopGroups';
 import { assembleJourney } from './assembleJourney';
 import { mergeGroups } from './mergeGroups';
@@ -31,7 +31,10 @@ export function moveStop(
   return assembleJourney(journey, { groups, photos }, { ...context, newLegVehicle: 'default' });
 }
 
-/** Has no effect unless `stopIds` are two or more consecutive stops, in their order. */
+/**
+ * Has no effect unless `stopIds` are two or more consecutive stops, in their order. Throws
+ * `MergedTextLimitError` if their captions or typed names do not fit in one.
+ */
 export function mergeStops(
   journey: Journey,
   stopIds: readonly string[],
@@ -55,13 +58,19 @@ export function mergeWithNextStop(
   return leg ? mergeStops(journey, [stopId, leg.toStopId], context) : journey;
 }
 
+/** The photos of an earlier merge or split all count as moved, and still locate their part. */
+function getPartCoordinates(photos: Photo[]): Coordinates | null {
+  return (
+    getMeanCoordinates(photos.filter(isGroupedByRule)) ??
+    getMeanCoordinates(photos.filter(hasLocation))
+  );
+}
+
 /** The user made the stop, so it is manual and regrouping keeps it. */
 function createSplitStop(id: string, original: Stop, photos: Photo[]): Stop {
-  const mean =
-    getMeanCoordinates(photos.filter(isGroupedByRule)) ??
-    getMeanCoordinates(photos.filter(hasLocation));
+  const coordinates = getPartCoordinates(photos) ?? original;
   const { arrivedAt, departedAt } = original;
-  return { ...createStop(id, mean ?? original, 'manual'), arrivedAt, departedAt };
+  return { ...createStop(id, coordinates, 'manual'), arrivedAt, departedAt };
 }
 
 /**
@@ -82,7 +91,11 @@ export function splitStop(
   if (splitPhotos.length === 0 || keptPhotos.length === 0) return journey;
 
   const parts = [
-    { ...group, photos: keptPhotos },
+    {
+      ...group,
+      stop: relocateStop(group.stop, getPartCoordinates(keptPhotos)),
+      photos: keptPhotos,
+    },
     {
       ...group,
       stop: createSplitStop(context.createId(), group.stop, splitPhotos),

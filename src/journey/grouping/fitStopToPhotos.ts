@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Photo, Stop } from '@/types';
+import type { Coordinates, Photo, Stop } from '@/types';
 
 import { getMeanCoordinates } from '../geometry/meanCoordinates';
-import { hasSameCoordinateKey } from '../legs/legPath';
+import { hasSameCoordinateKey } from '../naming/coordinateText';
 import { applyChanges } from '../structuralSharing';
 import { isGroupedByRule } from './stopGroups';
 
@@ -33,14 +33,18 @@ function listVisitTimes(stop: Stop, photos: Photo[], tripTimes: number[]): numbe
     : times.filter((time) => isWithinVisit(time) || isWithinTrip(time));
 }
 
+/** A looked-up name stays while the rounded coordinates do. A pinned stop does not move. */
+export function relocateStop(stop: Stop, coordinates: Coordinates | null): Stop {
+  if (!coordinates || stop.isPinnedByUser) return stop;
+  const isNameStale = stop.nameSource === 'lookup' && !hasSameCoordinateKey(stop, coordinates);
+  return applyChanges(stop, { ...coordinates, ...(isNameStale ? PENDING_NAME : null) });
+}
+
 /** Sets the position and times from `photos`. `tripTimes` are those of all grouped photos. */
 export function fitStopToPhotos(stop: Stop, photos: Photo[], tripTimes: number[]): Stop {
-  const mean = stop.isPinnedByUser ? null : getMeanCoordinates(photos.filter(isGroupedByRule));
-  const isNameStale = mean && stop.nameSource === 'lookup' && !hasSameCoordinateKey(stop, mean);
+  const mean = getMeanCoordinates(photos.filter(isGroupedByRule));
   const times = listVisitTimes(stop, photos, tripTimes);
-  return applyChanges(stop, {
-    ...mean,
-    ...(isNameStale ? PENDING_NAME : null),
+  return applyChanges(relocateStop(stop, mean), {
     arrivedAt: times.length > 0 ? Math.min(...times) : null,
     departedAt: times.length > 0 ? Math.max(...times) : null,
   });

@@ -1,5 +1,7 @@
 import type { Coordinates } from '@/types';
 
+import { hasSameCoordinates } from '../geometry/sphere';
+
 /** About 110 m: enough to name a stop and route to it, too coarse to identify a house. */
 const DECIMAL_COUNT = 3;
 
@@ -19,6 +21,11 @@ export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
 /** Equal for coordinates that round to the same values. */
 export function getCoordinateKey({ lat, lon }: Coordinates): string {
   return `${formatDegrees(lat)},${formatDegrees(lon)}`;
+}
+
+/** Requests carry rounded coordinates, so points with one key have the same name and routes. */
+export function hasSameCoordinateKey(a: Coordinates, b: Coordinates): boolean {
+  return hasSameCoordinates(a, b) || getCoordinateKey(a) === getCoordinateKey(b);
 }
 
 /** For example "37.727, −119.540". */

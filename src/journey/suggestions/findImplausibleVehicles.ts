@@ -22,7 +22,7 @@ const MIN_SPEED_CHECK_KM = 10;
 const MIN_TRAIN_KM = 100;
 const MIN_FLIGHT_KM = 30;
 
-/** Up to this distance, a land vehicle that the user chose can be on a ferry. */
+/** Up to this distance a ferry is likely, and a land vehicle that the user chose can be on one. */
 const MAX_FERRY_KM = 500;
 
 /** Without times, only a vehicle that the user did not choose is questioned over its distance. */
@@ -58,9 +58,10 @@ function findProblem(leg: Leg, evidence: LegEvidence): ChangeVehicleSuggestion['
   return !isChosenByUser && distanceKm > (MAX_DISTANCES_KM[vehicle] ?? Infinity) ? 'tooFar' : null;
 }
 
-/** The inferred vehicle if it is fast enough, else a train on a long leg. */
+/** The inferred vehicle, a plane where a boat is unlikely, or a train where a car is too slow. */
 function selectReplacement(evidence: LegEvidence): Vehicle | null {
   const vehicle = inferVehicle(evidence, 'car');
+  if (vehicle === 'boat' && evidence.distanceKm > MAX_FERRY_KM) return 'plane';
   if (!isTooFast(vehicle, evidence)) return vehicle;
   const isRailLeg = vehicle === 'car' && evidence.distanceKm >= MIN_TRAIN_KM;
   return isRailLeg && !isTooFast('train', evidence) ? 'train' : null;

@@ -5,22 +5,22 @@ import type { MergeStopsSuggestion } from './Suggestion';
 
 const SAME_LOCATION_M: Record<GroupingLevel, number> = { spot: 100, area: 1000, city: 1000 };
 
-function hasUserText(stop: Stop): boolean {
-  return stop.caption !== '' || stop.nameSource === 'user';
+function hasUserLabel(stop: Stop): boolean {
+  return stop.caption !== '' || stop.nameSource === 'user' || stop.markerOverride !== null;
 }
 
 function isSplitStop(stop: Stop): boolean {
   return stop.source === 'manual' && !stop.isPinnedByUser;
 }
 
-/** Stops that the user split, or told apart with their own text, are not repeats. */
+/** Stops that the user split, or told apart with their own text or marker, are not repeats. */
 function continuesRun(run: Stop[], stop: Stop, level: GroupingLevel): boolean {
   const firstStop = run[0]!;
   return (
     getDistanceM(firstStop, stop) <= SAME_LOCATION_M[level] &&
     !isSplitStop(firstStop) &&
     !isSplitStop(stop) &&
-    !(hasUserText(stop) && run.some(hasUserText))
+    !(hasUserLabel(stop) && run.some(hasUserLabel))
   );
 }
 

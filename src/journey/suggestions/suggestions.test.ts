@@ -19,6 +19,7 @@ import { applySuggestion } from './applySuggestion';
 import { describeSuggestion } from './describeSuggestion';
 import { findSuggestions } from './findSuggestions';
 
+const FUNCHAL = { lat: 32.65, lon: -16.91 };
 const NEW_YORK = { lat: 40.71, lon: -74.01 };
 const PALMA = { lat: 39.57, lon: 2.65 };
 const VALENCIA = { lat: 39.47, lon: -0.38 };
@@ -141,6 +142,12 @@ describe('an implausible vehicle', () => {
 
   test('across an ocean becomes a plane', () => {
     expect(applyFirstSuggestion(withHome).legs[0]?.vehicle).toBe('plane');
+  });
+
+  test('to a distant island becomes a plane, not a boat', () => {
+    const journey = insertStop(importJourney({ a: [LISBON, 0] }), 1, buildDraft(FUNCHAL), context);
+
+    expect(applyFirstSuggestion(journey).legs[0]?.vehicle).toBe('plane');
   });
 
   test('is explained in the message', () => {
