@@ -6,70 +6,76 @@ import {
   RADIANS_PER_DEGREE,
   wrapLongitude,
 } from '../geometry/sphere';
-import { findLandmassId, isOnLand } from './landQueries';
+import { hasLandRoute, type RouteLimits } from './hasLandRoute';
+import { findNearestLand, isOnLand, type NearestLand } from './landQueries';
+import { createLegGrid } from './legGrid';
 
 /**
- * - `land`: one landmass, if need be around a bay or gulf.
- * - `strait`: two landmasses, with no more water than a bridge or tunnel spans.
- * - `landAndSea`: there is no way around the sea, but most of the direct line is over land.
- * - `sea`: there is no way around the sea, and most of the direct line is over it.
+ * - `land`: the direct line stays on one landmass, or follows its coast.
+ * - `indirect`: a land route leads around a bay or gulf, or across a strait by bridge or tunnel.
+ * - `landAndSea`: there is no land route, but most of the direct line is over land.
+ * - `sea`: there is no land route, and most of the direct line is over water.
  */
-export type Terrain = 'land' | 'strait' | 'landAndSea' | 'sea';
+export type Terrain = 'land' | 'indirect' | 'landAndSea' | 'sea';
 
-/** The coastline is accurate to a few kilometres: narrower water and nearer points count as land. */
+/** The accuracy of the coastline: narrower water and nearer points count as land. */
 const COAST_TOLERANCE_M = 5000;
+
+/** The length of a long causeway. A point farther from land is at sea or on a remote island. */
+const MAX_CAUSEWAY_M = 10_000;
 
 /** Up to this distance, water between two points of one landmass is a harbour or a lagoon. */
 const MAX_HARBOUR_WIDTH_M = 20_000;
 
-/** A path on one landmass follows the coast if no more than this share of it is water. */
+/** On one landmass, this share of water is the inlets of a coast or a narrow peninsula. */
 const MAX_COASTAL_WATER_SHARE = 0.25;
 
-const MAX_STRAIT_WATER_SHARE = 0.15;
-const MAX_STRAIT_WIDTH_M = 50_000;
+/** Between two landmasses, a direct line with more water than this joins two ferry ports. */
+const MAX_STRAIT_WATER_SHARE = 0.8;
 
-/** An island that is too small for the data can have a bridge of up to this length. */
-const MAX_CAUSEWAY_M = 10_000;
+/** Bridges and tunnels are a small share of a route, and none is longer than about 50 km. */
+const MAX_CROSSING_SHARE = 0.15;
+const MAX_CROSSING_M = 50_000;
 
-/** Between two landmasses, a direct line with more water than this is a voyage, not a detour. */
-const MAX_STRAIT_DIRECT_WATER_SHARE = 0.8;
+/** A drive around a bay can double a leg and add an hour. It adds no more than a few hours. */
+const BAY_DETOUR_M = 50_000;
+const MAX_DETOUR_M = 200_000;
+/** Between two landmasses a ferry is likely to exist, so a shorter detour is accepted. */
+const STRAIT_DETOUR_SHARE = 0.5;
 
-/** How far each tested path bends sideways, as a share of the distance between its ends. */
-const PATH_BENDS = [0, 0.12, -0.12, 0.25, -0.25, 0.4, -0.4, 0.6, -0.6];
-const MAX_BEND_M = 150_000;
 const SAMPLE_COUNT = 32;
 
-function isPathOnLand(from: Coordinates, to: Coordinates, bend: number, maxWaterShare: number) {
-  const longitudeScale = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
-  const lonDelta = wrapLongitude(to.lon - from.lon);
-  const latDelta = to.lat - from.lat;
-  let remainingWaterCount = maxWaterShare * SAMPLE_COUNT;
-  for (let index = 0; index < SAMPLE_COUNT && remainingWaterCount >= 0; index++) {
-    const fraction = (index + 0.5) / SAMPLE_COUNT;
-    const offset = 4 * bend * fraction * (1 - fraction);
-    const lon = from.lon + lonDelta * fraction - (latDelta / longitudeScale) * offset;
-    const lat = from.lat + latDelta * fraction + lonDelta * longitudeScale * offset;
-    if (!isOnLand(wrapLongitude(lon), lat)) remainingWaterCount--;
+function measureWaterShare(from: Coordinates, to: Coordinates): number {
+  const isLandAt = createLegGrid(from, to, SAMPLE_COUNT);
+  let waterCount = 0;
+  for (let column = 0.5; column < SAMPLE_COUNT; column++) {
+    if (!isLandAt(column, 0)) waterCount++;
   }
-  return remainingWaterCount >= 0;
+  return waterCount / SAMPLE_COUNT;
 }
 
-function hasLandPath(from: Coordinates, to: Coordinates, maxWaterShare: number): boolean {
-  const distanceM = getDistanceM(from, to);
-  const toleratedShare = Math.max(maxWaterShare, COAST_TOLERANCE_M / distanceM);
-  return PATH_BENDS.some(
-    (bend) =>
-      Math.abs(bend) * distanceM <= MAX_BEND_M && isPathOnLand(from, to, bend, toleratedShare),
-  );
-}
-
-function isStrait(from: Coordinates, to: Coordinates, distanceM: number): boolean {
-  const maxWaterShare = Math.min(MAX_STRAIT_WATER_SHARE, MAX_STRAIT_WIDTH_M / distanceM);
+/** Two points that are about equally far off one coast show that the data has displaced it. */
+function isOneLandmass(fromLand: NearestLand, toLand: NearestLand): boolean {
   return (
-    [from, to].every((point) => findLandmassId(point, MAX_CAUSEWAY_M) !== null) &&
-    isPathOnLand(from, to, 0, MAX_STRAIT_DIRECT_WATER_SHARE) &&
-    hasLandPath(from, to, maxWaterShare)
+    fromLand.landmassId === toLand.landmassId &&
+    Math.abs(fromLand.distanceM - toLand.distanceM) <= COAST_TOLERANCE_M
   );
+}
+
+function getRouteLimits(
+  distanceM: number,
+  fromLand: NearestLand,
+  toLand: NearestLand,
+): RouteLimits {
+  const [detourM, waterShare] = isOneLandmass(fromLand, toLand)
+    ? [distanceM + BAY_DETOUR_M, MAX_COASTAL_WATER_SHARE]
+    : [distanceM * STRAIT_DETOUR_SHARE, MAX_CROSSING_SHARE];
+  const crossingM = Math.min(MAX_CROSSING_M, distanceM * waterShare);
+  return {
+    maxDetourM: Math.min(MAX_DETOUR_M, detourM),
+    // The water between an end and its coast is an error of the data.
+    maxWaterM: Math.max(COAST_TOLERANCE_M, crossingM) + fromLand.distanceM + toLand.distanceM,
+  };
 }
 
 /** The sea is within the coastline's accuracy in some direction. */
@@ -87,13 +93,17 @@ export function classifyTerrain(from: Coordinates, to: Coordinates): Terrain {
   const distanceM = getDistanceM(from, to);
   if (distanceM <= COAST_TOLERANCE_M) return 'land';
 
-  // A point without a landmass is at sea, or on an island that is too small for the data.
-  const landmassId = findLandmassId(from, COAST_TOLERANCE_M);
-  if (landmassId !== null && landmassId === findLandmassId(to, COAST_TOLERANCE_M)) {
-    if (distanceM <= MAX_HARBOUR_WIDTH_M) return 'land';
-    if (hasLandPath(from, to, MAX_COASTAL_WATER_SHARE)) return 'land';
-  } else if (isStrait(from, to, distanceM)) {
-    return 'strait';
+  const waterShare = measureWaterShare(from, to);
+  const seaTerrain = waterShare > 0.5 ? 'sea' : 'landAndSea';
+  const fromLand = findNearestLand(from, MAX_CAUSEWAY_M);
+  const toLand = findNearestLand(to, MAX_CAUSEWAY_M);
+  if (!fromLand || !toLand) return seaTerrain;
+
+  if (isOneLandmass(fromLand, toLand)) {
+    if (distanceM <= MAX_HARBOUR_WIDTH_M || waterShare <= MAX_COASTAL_WATER_SHARE) return 'land';
+  } else if (distanceM > MAX_CAUSEWAY_M && waterShare > MAX_STRAIT_WATER_SHARE) {
+    return 'sea';
   }
-  return isPathOnLand(from, to, 0, 0.5) ? 'landAndSea' : 'sea';
+  const limits = getRouteLimits(distanceM, fromLand, toLand);
+  return hasLandRoute(from, to, limits) ? 'indirect' : seaTerrain;
 }

@@ -31,8 +31,17 @@ export function isOnLand(lon: number, lat: number): boolean {
   return row !== undefined && row.length > 0 && hasLandToWest(row[findEastIndex(row, lon)]!);
 }
 
-/** The landmass at a point or nearest to it, or null if none is within `maxDistanceM`. */
-export function findLandmassId({ lat, lon }: Coordinates, maxDistanceM: number): number | null {
+export interface NearestLand {
+  landmassId: number;
+  /** 0 for a point on land. */
+  distanceM: number;
+}
+
+/** Null if no land is within `maxDistanceM`. */
+export function findNearestLand(
+  { lat, lon }: Coordinates,
+  maxDistanceM: number,
+): NearestLand | null {
   const rows = getCoastRows();
   const centreRow = Math.round(getRowPosition(lat));
   const longitudeScale = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -61,5 +70,6 @@ export function findLandmassId({ lat, lon }: Coordinates, maxDistanceM: number):
     searchRow(rowOffset);
     searchRow(-rowOffset);
   }
-  return nearestId;
+  if (nearestId === null) return null;
+  return { landmassId: nearestId, distanceM: nearestDegrees * METRES_PER_DEGREE };
 }

@@ -2,15 +2,10 @@ import type { Coordinates, DrawMode, Leg, RoadRoute, Vehicle } from '@/types';
 
 import { buildGreatCircleArc } from '../geometry/greatCircle';
 import { simplifyRoute } from '../geometry/simplifyRoute';
-import { getDistanceM, hasSameCoordinates, toCoordinates, toPosition } from '../geometry/sphere';
-import { getCoordinateKey } from '../naming/coordinateText';
+import { getDistanceM, toCoordinates, toPosition } from '../geometry/sphere';
+import { hasSameCoordinateKey } from '../naming/coordinateText';
 
 export type LegPath = Pick<Leg, 'geometry' | 'distanceM' | 'routeStatus' | 'routeFailure'>;
-
-/** Requests carry rounded coordinates, so points with one key have the same name and routes. */
-export function hasSameCoordinateKey(a: Coordinates, b: Coordinates): boolean {
-  return hasSameCoordinates(a, b) || getCoordinateKey(a) === getCoordinateKey(b);
-}
 
 /** An arc or a straight line. A road leg shows it while its route is pending. */
 export function buildDirectPath(

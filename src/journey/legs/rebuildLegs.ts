@@ -1,9 +1,10 @@
 import type { Journey, JourneyContext, Leg, Stop, Vehicle } from '@/types';
 
 import { getDistanceM, hasSameCoordinates } from '../geometry/sphere';
+import { hasSameCoordinateKey } from '../naming/coordinateText';
 import { inferVehicle } from './inferVehicle';
 import { getLegEvidence } from './legEvidence';
-import { buildDirectPath, hasSameCoordinateKey, movePathEnds } from './legPath';
+import { buildDirectPath, movePathEnds } from './legPath';
 import { getDefaultDrawMode } from './vehicleRules';
 
 /** The indexes, in the previous journey, of the first and the last stop that a stop continues. */

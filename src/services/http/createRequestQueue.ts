@@ -74,7 +74,7 @@ export function createRequestQueue({
     }
   }
 
-  async function runInTurn(request: JsonRequest): Promise<RequestResult<unknown>> {
+  async function sendThrottledRequest(request: JsonRequest): Promise<RequestResult<unknown>> {
     if (Date.now() < pausedUntil) return { ok: false, failure: 'rateLimited' };
     const remainingMs = lastRequestEndedAt + timing.intervalMs - performance.now();
     if (remainingMs > 0) await sleep(Math.ceil(remainingMs));
@@ -83,6 +83,6 @@ export function createRequestQueue({
 
   return {
     getJson: (request) =>
-      queue.add(() => runInTurn(request), { priority: request.isInteractive ? 1 : 0 }),
+      queue.add(() => sendThrottledRequest(request), { priority: request.isInteractive ? 1 : 0 }),
   };
 }

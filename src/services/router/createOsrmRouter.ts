@@ -1,18 +1,11 @@
 import { getDistanceM } from '@/journey/geometry/sphere';
+import { getRoutingProfile } from '@/journey/legs/vehicleRules';
 import { roundCoordinates } from '@/journey/naming/coordinateText';
-import type { Coordinates, Vehicle } from '@/types';
+import type { Coordinates } from '@/types';
 
 import { createRequestQueue, type ServiceOptions } from '../http/createRequestQueue';
 import { parseOsrmResponse } from './parseOsrmResponse';
 import type { Router } from './Router';
-
-const PROFILES: Partial<Record<Vehicle, 'car' | 'bike' | 'foot'>> = {
-  car: 'car',
-  bus: 'car',
-  tram: 'car',
-  bike: 'bike',
-  foot: 'foot',
-};
 
 const MIN_SNAP_RADIUS_M = 500;
 const MAX_SNAP_RADIUS_M = 5000;
@@ -28,7 +21,7 @@ export function createOsrmRouter(options: ServiceOptions): Router {
 
   return {
     async route(vehicle, exactFrom, exactTo) {
-      const profile = PROFILES[vehicle];
+      const profile = getRoutingProfile(vehicle);
       if (!profile) return { ok: false, failure: 'noRoute' };
 
       const from = roundCoordinates(exactFrom);
