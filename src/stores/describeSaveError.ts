@@ -1,3 +1,4 @@
+import { MergedTextLimitError } from '@/journey/edits/MergedTextLimitError';
 import { JourneyLimitError } from '@/journey/JourneyLimitError';
 import { MAX_PHOTO_COUNT, MAX_STOP_COUNT } from '@/types';
 
@@ -8,7 +9,9 @@ export const LIMIT_MESSAGES = {
 
 /** The user's message for a store action that rejected. */
 export function describeSaveError(error: unknown): string {
-  return error instanceof JourneyLimitError
-    ? LIMIT_MESSAGES[error.limit]
-    : 'We couldn’t save that change. Check that your phone has free space, then try again.';
+  if (error instanceof JourneyLimitError) return LIMIT_MESSAGES[error.limit];
+  if (error instanceof MergedTextLimitError) {
+    return `These two ${error.field}s are too long to fit on one stop. Shorten one, then merge again.`;
+  }
+  return 'We couldn’t save that change. Check that your phone has free space, then try again.';
 }
