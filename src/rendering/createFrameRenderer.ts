@@ -6,7 +6,6 @@ import type { FrameState } from '@/flyover/types';
 import { createMapRenderer } from './createMapRenderer';
 import { createOverlayRenderer } from './createOverlayRenderer';
 import type { OverlayOptions } from './overlay/types';
-import { CLIP_DIFFERENCE } from './skiaEnums';
 import type { MapContent, PhotoImageLookup, TileImageLookup } from './types';
 
 export interface FrameImages {
@@ -28,12 +27,7 @@ export function createFrameRenderer(
   const viewport = FRAME_LAYOUTS[options.plan.orientation].size;
   return {
     drawFrame(canvas, state, { getTileImage, getPhotoImage }) {
-      // Without a GPU a frame costs what its pixels cost, so hidden ones are skipped.
-      const coveredArea = overlayRenderer.findCoveredArea(state, getPhotoImage);
-      canvas.save();
-      if (coveredArea) canvas.clipRect(coveredArea, CLIP_DIFFERENCE, false);
       mapRenderer.drawMap(canvas, state.map, viewport, getTileImage);
-      canvas.restore();
       overlayRenderer.drawOverlay(canvas, state, getPhotoImage);
     },
     dispose() {

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { FrameState, Rectangle } from '@/flyover/types';
+import type { FrameState } from '@/flyover/types';
 import { getJourneyTotals } from '@/journey/totals';
 
 import { createResourceScope } from './createResourceScope';
@@ -8,7 +8,7 @@ import { buildCredit } from './overlay/buildCredit';
 import { buildTitle } from './overlay/buildTitle';
 import { buildTotals } from './overlay/buildTotals';
 import { createBannerLayer } from './overlay/createBannerLayer';
-import { createCardPainter, getCardInterior } from './overlay/createCardPainter';
+import { createCardPainter } from './overlay/createCardPainter';
 import { createPainter } from './overlay/createPainter';
 import { createStackPlacer } from './overlay/createStackPlacer';
 import { getFade } from './overlay/easing';
@@ -23,8 +23,6 @@ const CLOSING_TITLE_DELAY_SECONDS = 0.4;
 export interface OverlayRenderer {
   /** Draws what is fixed to the screen, in the points of the plan's `FrameLayout`. */
   drawOverlay(canvas: SkCanvas, state: FrameState, getPhotoImage: PhotoImageLookup): void;
-  /** An area where a photo hides the map in this frame. */
-  findCoveredArea(state: FrameState, getPhotoImage: PhotoImageLookup): Rectangle | null;
   dispose(): void;
 }
 
@@ -48,15 +46,6 @@ export function createOverlayRenderer(options: OverlayOptions): OverlayRenderer 
   const placeCards = createStackPlacer(context, scope);
   const { drawBanner, getBanner } = createBannerLayer(context, scope);
 
-  function listStackCards(
-    { segmentIndex, timeSeconds }: FrameState,
-    getPhotoImage: PhotoImageLookup,
-  ) {
-    const segment = plan.segments[segmentIndex]!;
-    if (segment.kind !== 'dwell') return [];
-    return placeCards(segment, getBanner(segmentIndex)!.bounds, timeSeconds, getPhotoImage);
-  }
-
   return {
     drawOverlay(canvas, state, getPhotoImage) {
       const segment = plan.segments[state.segmentIndex]!;
@@ -69,14 +58,12 @@ export function createOverlayRenderer(options: OverlayOptions): OverlayRenderer 
         const opacity = getFade(elapsedSeconds, CLOSING_TITLE_DELAY_SECONDS, TITLE_FADE_SECONDS);
         drawClosingTitle(canvas, { opacity, elapsedSeconds }, getPhotoImage);
         drawTotals(canvas, elapsedSeconds);
+      } else if (segment.kind === 'dwell') {
+        const { bounds } = getBanner(state.segmentIndex)!;
+        drawCards(canvas, placeCards(segment, bounds, state.timeSeconds, getPhotoImage));
       }
-      drawCards(canvas, listStackCards(state, getPhotoImage));
       drawBanner(canvas, state);
       drawCredit(canvas);
-    },
-    findCoveredArea(state, getPhotoImage) {
-      const opaqueCard = listStackCards(state, getPhotoImage).find((card) => card.opacity === 1);
-      return opaqueCard ? getCardInterior(opaqueCard) : null;
     },
     dispose: scope.dispose,
   };

@@ -41,15 +41,6 @@ function getRadius({ bounds }: Card): number {
   return Math.min(CARD_RADIUS, Math.min(bounds.width, bounds.height) / 8 + CARD_BORDER_WIDTH);
 }
 
-/** An upright rectangle that the card is sure to cover. */
-export function getCardInterior({ bounds, tiltDegrees }: Card): Rectangle {
-  const sine = Math.abs(Math.sin((tiltDegrees * Math.PI) / 180));
-  return expandRectangle(
-    bounds,
-    -(sine * Math.max(bounds.width, bounds.height)) / 2 - CARD_RADIUS / 2,
-  );
-}
-
 function rotateAboutCard(canvas: SkCanvas, { bounds }: Card, degrees: number) {
   const { x, y } = getCentre(bounds);
   canvas.rotate(degrees, x, y);
