@@ -66,11 +66,11 @@ export function MarkerPicker({ value, onChange, assetUri, stopNumber }: MarkerPi
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // A tile grows from the width of its label, so large text never breaks inside a word.
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: PREVIEW_SIZE + spacing.xs,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,

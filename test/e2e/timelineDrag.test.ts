@@ -14,6 +14,8 @@ import {
 
 /** Hides the map and the suggestion, so that the first stops are in view. */
 const FIRST_STOPS_OFFSET = 340;
+/** Just below the top bar. */
+const TOP_EDGE_Y = 112;
 const LONG_PRESS_MS = 600;
 
 let app: OpenedApp;
@@ -91,6 +93,21 @@ it('moves an Unplaced photo that is dragged onto a stop', async () => {
 
   const movedPhoto = (await loadJourney()).photos.find((photo) => photo.id === photoId);
   expect(movedPhoto?.stopId).toBe(stops[1]!.id);
+});
+
+it('scrolls up while an Unplaced photo is held at the top edge', async () => {
+  const page = await openScrolledTimeline();
+  await scrollTimeline(page, 1200);
+
+  await pressPointer(page, page.getByRole('checkbox', { name: 'Unplaced photo 1' }));
+  await movePointer(page, { x: 200, y: TOP_EDGE_Y });
+  await page.waitForFunction(
+    () => document.querySelector('[data-testid=timeline-list]')!.scrollTop === 0,
+  );
+  await movePointer(page, await getCentre(getStopCard(page, 1)));
+  await dropAndWaitForSave(page);
+
+  expect(await page.getByText('1 photo moved to Alfama').isVisible()).toBe(true);
 });
 
 it('moves every selected photo when one of them is dragged', async () => {

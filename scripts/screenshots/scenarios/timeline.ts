@@ -110,6 +110,7 @@ export const scenarios: Scenario[] = [
       await controls.setOnline(false);
       await pressButton(page, /^Leg 1:/);
       await page.getByRole('radio', { name: 'Car' }).click();
+      await page.getByText(/You’re offline/).waitFor();
       await capture('leg-sheet-fallback');
       await pressButton(page, 'Done');
       await capture('timeline-leg-fallback');

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -67,6 +68,7 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
 
   return (
     <Portal>
+      <StatusBar style="dark" />
       <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.fill}>
         <Screen header={header} isScrollable={false}>
           <EmojiCategoryTabs value={isSearching ? null : categoryId} onChange={selectCategory} />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/formatting/text';
@@ -8,6 +8,7 @@ import { findSuggestions } from '@/journey/suggestions/findSuggestions';
 import { useJourneyEditor } from '@/stores/hooks/useJourneyEditor';
 import { useProjectDocument } from '@/stores/hooks/useProjectDocument';
 import { spacing } from '@/styles/tokens';
+import type { Journey } from '@/types';
 
 import { Button } from '../Button';
 import { SuggestionCard } from './SuggestionCard';
@@ -20,13 +21,15 @@ interface SuggestionListProps {
 
 /** Renders nothing when there is nothing to suggest. */
 export function SuggestionList({ projectId, previewCount = 2 }: SuggestionListProps) {
-  const { project, journey } = useProjectDocument(projectId);
+  const { project, journey: latestJourney } = useProjectDocument(projectId);
+  // The first search loads the land data, which must not delay the screen's first frame.
+  const journey = useDeferredValue<Journey | null>(latestJourney, null);
   const { applyEdit, updateProject } = useJourneyEditor(projectId);
   const dismissedIds = project.dismissedSuggestionIds;
   const [isExpanded, setIsExpanded] = useState(false);
-  const allSuggestions = useMemo(() => findSuggestions(journey), [journey]);
+  const allSuggestions = useMemo(() => (journey ? findSuggestions(journey) : []), [journey]);
   const suggestions = allSuggestions.filter(({ id }) => !dismissedIds.includes(id));
-  if (suggestions.length === 0) return null;
+  if (!journey || suggestions.length === 0) return null;
 
   const hiddenCount = suggestions.length - previewCount;
   return (

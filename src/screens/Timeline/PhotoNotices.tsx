@@ -24,7 +24,7 @@ export function PhotoNotices() {
       <Notice
         tone="warning"
         icon="image-lock-outline"
-        message="Photo access is off, so your photos can’t be shown here or in the video."
+        message="Photo access is off, so your photos won’t play."
         action={
           permission.canAskAgain
             ? { label: 'Allow access', onPress: requestPermission }

@@ -1,3 +1,4 @@
+import { useLayoutState } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,9 +41,11 @@ export function TimelineHeader() {
   const { durationSeconds, isCondensed } = useMemo(() => buildTiming(journey), [journey]);
   const insets = useSafeAreaInsets();
   const mapHeight = useMapHeight();
+  // FlashList measures its header only when it renders, and drop targets depend on that height.
+  const [, reportHeight] = useLayoutState(0);
 
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}>
       <RouteMap
         journey={journey}
         appearance={project}

@@ -33,6 +33,10 @@ function getStopKey(stop: Stop) {
   return stop.id;
 }
 
+/**
+ * The stops are a FlashList with a drag layer of its own. react-native-sortables mounts every row,
+ * which for 100 stops means 200 images, and cannot take a drop from the tray.
+ */
 export function TimelineScreen({ navigation, route }: ScreenProps<'Timeline'>) {
   const { projectId } = route.params;
   const { journey } = useProjectDocument(projectId);
@@ -63,6 +67,8 @@ export function TimelineScreen({ navigation, route }: ScreenProps<'Timeline'>) {
           ListHeaderComponent={TimelineHeader}
           ListFooterComponent={StopListFooter}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          // A bounce would show the white page above the map.
+          bounces={false}
           showsVerticalScrollIndicator={false}
           onScroll={({ nativeEvent }) =>
             setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - topBarHeight)

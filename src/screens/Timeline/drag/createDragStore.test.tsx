@@ -29,7 +29,8 @@ function createDrag(initialOffset = 0) {
     jest.advanceTimersByTime(50);
   }
 
-  return { startDrag: store.getState().startDrag, holdAt, endDrag, list, onDrop, playHaptic };
+  const { startDrag } = store.getState();
+  return { store, startDrag, holdAt, endDrag, list, onDrop, playHaptic };
 }
 
 beforeEach(() => {
@@ -64,6 +65,17 @@ it('adds the scroll offset to find the row under photos', () => {
   drag.endDrag('dropped');
 
   expect(drag.onDrop.mock.calls).toEqual([[PHOTOS, 13]]);
+});
+
+it('drops at the release point even if another touch moves before the next frame', () => {
+  const drag = createDrag();
+  drag.startDrag(STOP, 250);
+  drag.holdAt(510);
+
+  drag.store.getState().endDrag('dropped');
+  drag.holdAt(120);
+
+  expect(drag.onDrop.mock.calls).toEqual([[STOP, 5]]);
 });
 
 it('drops nothing when the system cancels the gesture', () => {

@@ -89,8 +89,9 @@ export function createDragStore({ list, playHaptic, onDrop }: DragOptions) {
         trackDrag(item);
       },
       movePointer(y) {
-        pointerY = y;
+        if (outcome === null) pointerY = y;
       },
+      // The next frame makes the drop, after any press that the same release triggers.
       endDrag(endOutcome) {
         outcome ??= endOutcome;
       },

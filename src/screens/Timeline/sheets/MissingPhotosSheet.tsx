@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/formatting/text';
 import { useApp } from '@/stores/AppContext';
+import { useExtendPhotoAccess } from '@/stores/hooks/useExtendPhotoAccess';
 import { useProjectDocument } from '@/stores/hooks/useProjectDocument';
 import { spacing } from '@/styles/tokens';
 import type { Journey, Photo } from '@/types';
@@ -28,7 +29,8 @@ function groupMissingPhotos({ stops, photos }: Journey) {
 }
 
 export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
-  const { services, libraryStore } = useApp();
+  const { libraryStore } = useApp();
+  const extendPhotoAccess = useExtendPhotoAccess();
   const { edits } = useTimeline();
   const { journey } = useProjectDocument(projectId);
   const isAccessLimited = useStore(libraryStore, (state) => state.permission.access === 'limited');
@@ -40,9 +42,9 @@ export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
     void edits.removePhotos(photos);
   }
 
-  function extendAccess() {
+  function shareMorePhotos() {
     onClose();
-    void services.photoLibrary.extendLimitedAccess();
+    extendPhotoAccess();
   }
 
   return (
@@ -60,7 +62,9 @@ export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
           <View key={key} style={styles.row}>
             <PhotoThumbnail assetUri={photos[0]!.assetUri} isMissing style={styles.thumbnail} />
             <View style={styles.labels}>
-              <Text variant="row">{name}</Text>
+              <Text variant="row" numberOfLines={2}>
+                {name}
+              </Text>
               <Text variant="caption" color="textSecondary">
                 {formatCount(photos.length, 'photo')} missing
               </Text>
@@ -75,7 +79,7 @@ export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
       </View>
       <View style={styles.list}>
         {isAccessLimited && (
-          <Button label="Share more photos" variant="secondary" onPress={extendAccess} />
+          <Button label="Share more photos" variant="secondary" onPress={shareMorePhotos} />
         )}
         {groups.length > 1 && (
           <Button label="Remove all" variant="danger" onPress={() => removePhotos(missingPhotos)} />
