@@ -9,10 +9,7 @@ type Manifest = AndroidConfig.Manifest.AndroidManifest;
 
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 
-const REQUIRED_CLASSES = [
-  'app.milereel.activitystop.ActivityStopModule',
-  'app.milereel.videoencoder.VideoEncoderModule',
-];
+const REQUIRED_CLASS = 'app.milereel.videoencoder.VideoEncoderModule';
 const REQUIRED_PERMISSIONS = [
   'ACCESS_MEDIA_LOCATION',
   'READ_MEDIA_IMAGES',
@@ -61,9 +58,7 @@ export async function listAndroidProblems(projectDirectory: string): Promise<str
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(appManifest);
 
   return [
-    ...REQUIRED_CLASSES.filter((name) => !moduleClasses.includes(name)).map(
-      (name) => `Android does not link ${name}`,
-    ),
+    ...(moduleClasses.includes(REQUIRED_CLASS) ? [] : [`Android does not link ${REQUIRED_CLASS}`]),
     ...REQUIRED_PERMISSIONS.filter((name) => !permissions.includes(name)).map(
       (name) => `Android lacks the permission ${name}`,
     ),

@@ -11,7 +11,7 @@ export interface Device {
   appVersion: string;
   locale: Locale;
   isOnline: Observable<boolean>;
-  /** False in the background; true under a system dialog. */
+  /** False in the background. Android counts a permission dialog as the background. */
   isForeground: Observable<boolean>;
   /** The app is locked to portrait unless a screen allows rotation. */
   setRotationAllowed(isAllowed: boolean): void;

@@ -1,8 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { addActivityStopListener } from '../../../modules/activity-stop';
 import type { Observable } from './Device';
 
 function toObservable<Value>(store: StoreApi<Value>): Observable<Value> {
@@ -28,15 +27,9 @@ export function observeIsOnline(): Observable<boolean> {
   return toObservable(store);
 }
 
+/** iOS is `inactive` under a system dialog or the control centre, where the app keeps running. */
 export function observeIsForeground(): Observable<boolean> {
   const store = createStore<boolean>(() => true);
-
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') store.setState(true);
-    if (state === 'background' && Platform.OS === 'ios') store.setState(false);
-  });
-  // Android's AppState is also `background` under a dialog, where the activity is only paused.
-  if (Platform.OS === 'android') addActivityStopListener(() => store.setState(false));
-
+  AppState.addEventListener('change', (state) => store.setState(state !== 'background'));
   return toObservable(store);
 }
