@@ -27,7 +27,10 @@ export interface PickedAssets {
 export interface PhotoLibrary {
   getPermission(): Promise<PhotoPermission>;
   requestPermission(): Promise<PhotoPermission>;
-  /** Opens the system's selection for a limited grant. The result arrives through `subscribe`. */
+  /**
+   * Opens the system's selection for a limited grant. Android resolves once the user has chosen;
+   * iOS resolves at once, and reports the choice through `subscribe`.
+   */
   extendLimitedAccess(): Promise<void>;
   /** False while Android removes the location from the photos that it hands to the app. */
   hasLocationAccess(): Promise<boolean>;
@@ -46,7 +49,10 @@ export interface PhotoLibrary {
   hasAsset(assetUri: string): Promise<boolean>;
   /** An upright JPEG whose long side is at most `maxSizePx`. Rejects when the photo cannot be loaded. */
   loadJpeg(assetUri: string, maxSizePx: number): Promise<Uint8Array>;
-  /** Calls `listener` when the library or the grant changes. Returns the unsubscribe function. */
+  /**
+   * Calls `listener` when the library changes. Returns the unsubscribe function. Needs permission:
+   * without it iOS shows the permission prompt.
+   */
   subscribe(listener: () => void): () => void;
 
   saveVideo(fileUri: string): Promise<'saved' | 'denied'>;
