@@ -3,8 +3,8 @@ import { File } from 'expo-file-system';
 import type { TileId } from '@/flyover/types';
 import type { MapTheme } from '@/types';
 
+import { deleteIfExists } from '../deleteIfExists';
 import { createDownloadPool } from './createDownloadPool';
-import { deleteIfPresent } from './createTileDirectory';
 import { createTileStore, type TileStore } from './createTileStore';
 import { MAPBOX_STYLE_IDS } from './mapboxStyles';
 import type { TileSource } from './TileSource';
@@ -50,7 +50,7 @@ export function createMapboxTileSource({
       return true;
     } catch {
       // The native error message can contain `url`, and with it the token, so it is not reported.
-      deleteIfPresent(temporaryFile);
+      deleteIfExists(temporaryFile);
       return false;
     }
   }

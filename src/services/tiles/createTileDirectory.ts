@@ -1,5 +1,7 @@
 import { File, type Directory } from 'expo-file-system';
 
+import { deleteIfExists } from '../deleteIfExists';
+
 /** Mapbox's terms limit caching on a device to 30 days. */
 export const MAX_TILE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -39,10 +41,6 @@ function isExpired({ downloadedAt }: TileEntry): boolean {
   return Math.abs(Date.now() - downloadedAt) > MAX_TILE_AGE_MS;
 }
 
-export function deleteIfPresent(item: File | Directory): void {
-  if (item.exists) item.delete();
-}
-
 /** Indexes the tiles in `directory`, and deletes its expired tiles and partial files. */
 export function createTileDirectory(directory: Directory, maxBytes = Infinity): TileDirectory {
   /** Insertion order is the eviction order. */
@@ -53,7 +51,7 @@ export function createTileDirectory(directory: Directory, maxBytes = Infinity): 
   function deleteEntry(entry: TileEntry) {
     entries.delete(entry.key);
     totalBytes -= entry.byteCount;
-    deleteIfPresent(new File(directory, entry.fileName));
+    deleteIfExists(new File(directory, entry.fileName));
   }
 
   function addEntry(entry: TileEntry) {

@@ -1,6 +1,7 @@
 import { Directory, Paths, type File } from 'expo-file-system';
 
-import { createTileDirectory, deleteIfPresent, type TileDirectory } from './createTileDirectory';
+import { deleteIfExists } from '../deleteIfExists';
+import { createTileDirectory, type TileDirectory } from './createTileDirectory';
 
 /** Holds the 800 tiles of the longest export at 500 kB each. */
 export const MAX_CACHE_BYTES = 400_000_000;
@@ -69,7 +70,7 @@ export function createTileStore(): TileStore {
     },
     releaseTiles(projectId) {
       tilesByProjectId.delete(projectId);
-      deleteIfPresent(new Directory(offlineRoot, projectId));
+      deleteIfExists(new Directory(offlineRoot, projectId));
     },
   };
 }
