@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ModalBackground } from '@/components/ModalLayer';
 import { SnackbarHost } from '@/components/SnackbarHost';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorBoundary } from '@/screens/Error/ErrorBoundary';
@@ -37,7 +38,9 @@ export function App({ services }: { services: Services }) {
           <AppContext value={startup.app}>
             <ErrorBoundary>
               <PaperProvider theme={paperTheme}>
-                <RootNavigator />
+                <ModalBackground>
+                  <RootNavigator />
+                </ModalBackground>
                 <SnackbarHost />
               </PaperProvider>
             </ErrorBoundary>

@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/tokens';
 
+import { useModalRegistration } from './ModalLayer';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -16,6 +17,8 @@ interface DialogProps {
 
 /** A centred card that is open while mounted, and stays above the keyboard. */
 export function Dialog({ title, children, onDismiss }: DialogProps) {
+  useModalRegistration();
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>

@@ -4,15 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/styles/colors';
 import { durations, radii, spacing } from '@/styles/tokens';
 
 import { Button } from './Button';
-import { useBackButton } from './useBackButton';
+import { ModalLayer } from './ModalLayer';
 
 const ANIMATION = { duration: durations.sheetMs };
 
@@ -48,7 +47,6 @@ export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
   const [isClosing, setIsClosing] = useState(false);
   const startClosing = () => setIsClosing(true);
   const finishClosing = useEffectEvent(onClose);
-  useBackButton(startClosing);
 
   useEffect(() => {
     if (!isClosing) return;
@@ -59,43 +57,40 @@ export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
   }, [isClosing]);
 
   return (
-    <Portal>
-      <View role="dialog" aria-modal onAccessibilityEscape={startClosing} style={styles.layer}>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          animationConfigs={ANIMATION}
-          maxDynamicContentSize={height - insets.top - spacing.xl}
-          backdropComponent={SheetBackdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
+    <ModalLayer onDismiss={startClosing}>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        animationConfigs={ANIMATION}
+        maxDynamicContentSize={height - insets.top - spacing.xl}
+        backdropComponent={SheetBackdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            ]}
-          >
-            {children}
-            <Button
-              label={closeLabel}
-              variant={closeLabel === 'Done' ? 'primary' : 'secondary'}
-              onPress={startClosing}
-            />
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Portal>
+          {children}
+          <Button
+            label={closeLabel}
+            variant={closeLabel === 'Done' ? 'primary' : 'secondary'}
+            onPress={startClosing}
+          />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1 },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.hero,
