@@ -101,19 +101,17 @@ export const scenarios: Scenario[] = [
       await capture('leg-sheet');
       await page.getByRole('radio', { name: 'Plane' }).click();
       await capture('leg-sheet-road-disabled');
-      await controls.suspendCalls('router');
-      await page.getByRole('radio', { name: 'Bike' }).click();
-      await capture('leg-sheet-pending');
-      await pressButton(page, 'Done');
-      await capture('timeline-leg-pending');
-      await controls.resumeCalls('router');
       await controls.setOnline(false);
-      await pressButton(page, /^Leg 1:/);
       await page.getByRole('radio', { name: 'Car' }).click();
       await page.getByText(/You’re offline/).waitFor();
       await capture('leg-sheet-fallback');
       await pressButton(page, 'Done');
       await capture('timeline-leg-fallback');
+      await controls.suspendCalls('router');
+      await controls.setOnline(true);
+      await capture('timeline-leg-pending');
+      await pressButton(page, /^Leg 1:/);
+      await capture('leg-sheet-pending');
     },
   },
   {
