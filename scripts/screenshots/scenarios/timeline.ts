@@ -97,6 +97,8 @@ export const scenarios: Scenario[] = [
     options: captionedTrip,
     async run({ page, controls, capture }) {
       await openTimeline(page);
+      await pressButton(page, /^Dismiss/);
+      await page.getByText('Place them').waitFor({ state: 'detached' });
       await pressButton(page, /^Leg 1:/);
       await capture('leg-sheet');
       await page.getByRole('radio', { name: 'Plane' }).click();
