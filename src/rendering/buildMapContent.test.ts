@@ -6,7 +6,7 @@ import { VEHICLES, type MarkerStyle, type ProjectDocument } from '@/types';
 import { buildDocument, LISBON, MADRID, PORTO } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
 import { createSolidImage, readPixels } from '../../test/graphics/readPixels';
-import { buildMapContent, listMarkerAssetUris } from './buildMapContent';
+import { buildMapContent, createSpriteCache, listMarkerAssetUris } from './buildMapContent';
 import { listSpritePlacements } from './map/listSpritePlacements';
 import type { DrawingTools, MapContent } from './types';
 
@@ -19,7 +19,10 @@ beforeAll(async () => {
   tools = { skia, fonts: await loadFonts() };
 });
 
-function buildContent({ journey, project }: ProjectDocument): MapContent {
+function buildContent(
+  { journey, project }: ProjectDocument,
+  spriteCache = createSpriteCache(),
+): MapContent {
   const photo = createSolidImage(tools.skia, 'red', { width: 30, height: 20 });
   const route = buildRouteLayout(journey);
   return buildMapContent({
@@ -28,6 +31,7 @@ function buildContent({ journey, project }: ProjectDocument): MapContent {
     route,
     appearance: project,
     getPhotoImage: () => photo,
+    spriteCache,
   });
 }
 
@@ -45,7 +49,7 @@ describe('markers', () => {
     ['curated', ['number:1', 'number:2', 'number:3']],
     ['icons', ['icon:flag-variant', 'icon:train', 'icon:flag-checkered']],
     ['emoji', ['emoji:🌵', 'emoji:🌵', 'emoji:🌵']],
-    ['images', ['photo:1', 'photo:2', 'photo:3']],
+    ['images', ['photo:asset://photo-0-0', 'photo:asset://photo-1-0', 'photo:asset://photo-2-0']],
   ])('follow the %s style', (markerStyle, expectedIds) => {
     const document = buildDocument(STOPS, { markerStyle, emoji: '🌵' });
 
@@ -66,7 +70,7 @@ describe('markers', () => {
       markerStyle: 'images',
     });
 
-    expect(listMarkerSpriteIds(document)).toEqual(['photo:1', 'number:2']);
+    expect(listMarkerSpriteIds(document)).toEqual(['photo:asset://photo-0-0', 'number:2']);
   });
 
   test('use the first photo that is not missing', () => {
@@ -86,6 +90,26 @@ describe('markers', () => {
     );
 
     expect(pixels.findBounds(({ red, green }) => green > red + 30)).not.toBeNull();
+  });
+});
+
+describe('sprite cache', () => {
+  test('reuses the sprite of a marker that an edit leaves unchanged', () => {
+    const spriteCache = createSpriteCache();
+    const before = buildContent(buildDocument([LISBON, PORTO]), spriteCache);
+
+    const after = buildContent(buildDocument([MADRID, PORTO, LISBON]), spriteCache);
+
+    expect(after.sprites.get('number:2') === before.sprites.get('number:2')).toBe(true);
+  });
+
+  test('draws the pointer again for another theme', () => {
+    const spriteCache = createSpriteCache();
+    const light = buildContent(buildDocument(STOPS, { mapTheme: 'light' }), spriteCache);
+
+    const dark = buildContent(buildDocument(STOPS, { mapTheme: 'dark' }), spriteCache);
+
+    expect(dark.sprites.get('pointer') === light.sprites.get('pointer')).toBe(false);
   });
 });
 

@@ -9,7 +9,7 @@ import { buildLongTrip } from '../../test/graphics/buildLongTrip';
 import { countSkiaCalls } from '../../test/graphics/countSkiaCalls';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
 import { createSolidImage } from '../../test/graphics/readPixels';
-import { buildMapContent, disposeMapContent } from './buildMapContent';
+import { buildMapContent, createSpriteCache } from './buildMapContent';
 import { createFrameRenderer } from './createFrameRenderer';
 import type { DrawingTools } from './types';
 
@@ -30,12 +30,14 @@ function createVideo(document: ProjectDocument, orientation: Orientation = 'vert
   const image = counter.watchObject(createSolidImage(tools.skia, 'red', { width: 8, height: 8 }));
   const getImage = () => image;
   const countedTools = { ...tools, skia: counter.skia };
+  const spriteCache = createSpriteCache();
   const content = buildMapContent({
     ...countedTools,
     journey,
     route: plan.route,
     appearance,
     getPhotoImage: getImage,
+    spriteCache,
   });
   const formatter = createFormatter({ languageTag: 'en-GB', distanceUnit: 'km' });
   const renderer = createFrameRenderer({
@@ -67,7 +69,7 @@ function createVideo(document: ProjectDocument, orientation: Orientation = 'vert
       listFrameCalls((6 * index) / FPS),
     );
 
-  return { plan, counter, content, renderer, listFrameCalls, playVideo };
+  return { plan, counter, spriteCache, renderer, listFrameCalls, playVideo };
 }
 
 test.each(['vertical', 'horizontal'] as const)(
@@ -108,13 +110,13 @@ test('disposes every Skia object that it creates', () => {
     { ...LISBON, caption: 'A caption that wraps '.repeat(3) },
     { ...MADRID, photoCount: 0 },
   ];
-  const { counter, content, renderer, playVideo } = createVideo(
+  const { counter, spriteCache, renderer, playVideo } = createVideo(
     buildDocument(stops, { markerStyle: 'images' }),
   );
   playVideo();
 
   renderer.dispose();
-  disposeMapContent(content);
+  spriteCache.dispose();
 
   expect(counter.listUndisposedObjects()).toEqual([]);
 });

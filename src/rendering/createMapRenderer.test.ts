@@ -7,7 +7,7 @@ import type { Coordinates } from '@/types';
 import { buildDocument, type StopOutline } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
 import { createSolidImage, readPixels, type Rgba } from '../../test/graphics/readPixels';
-import { buildMapContent } from './buildMapContent';
+import { buildMapContent, createSpriteCache } from './buildMapContent';
 import { createMapRenderer } from './createMapRenderer';
 import { createFillPaint } from './paints';
 import { getCentre } from './rectangles';
@@ -39,7 +39,10 @@ function drawMap(
   const { journey, project } = buildDocument(stops);
   const route = buildRouteLayout(journey);
   const options = { ...tools, journey, route, appearance: project, getPhotoImage: () => null };
-  const renderer = createMapRenderer(tools.skia, buildMapContent(options));
+  const renderer = createMapRenderer(
+    tools.skia,
+    buildMapContent({ ...options, spriteCache: createSpriteCache() }),
+  );
   const mapFrame = {
     ...createOverviewFrame(route, camera),
     tileLevel: Math.floor(camera.zoom),

@@ -55,14 +55,21 @@ describe('RouteMap', () => {
     expect([contents.length, frames.length]).toEqual([1, 1]);
   });
 
-  it('shows a moved stop and disposes the sprites of the previous content', async () => {
+  it('shows a moved stop', async () => {
     const { contents } = await renderMap(createRouteMap());
-    const disposeSprite = jest.spyOn(contents[0]!.sprites.get('number:1')!, 'dispose');
 
     screen.rerender(createRouteMap(buildDocument([LISBON, MADRID]).journey));
 
     const { coordinates } = contents[1]!.markers.features[1]!.geometry;
     expect(coordinates).toEqual([MADRID.lon, MADRID.lat]);
+  });
+
+  it('disposes its sprites when it unmounts', async () => {
+    const { contents } = await renderMap(createRouteMap());
+    const disposeSprite = jest.spyOn(contents[0]!.sprites.get('number:1')!, 'dispose');
+
+    screen.unmount();
+
     expect(disposeSprite).toHaveBeenCalledTimes(1);
   });
 
@@ -71,7 +78,9 @@ describe('RouteMap', () => {
 
     const listSpriteIds = () =>
       contents.at(-1)!.markers.features.map(({ properties }) => properties.spriteId);
-    await waitFor(() => expect(listSpriteIds()).toEqual(['photo:1', 'photo:2']));
+    await waitFor(() =>
+      expect(listSpriteIds()).toEqual(['photo:asset://photo-0-0', 'photo:asset://photo-1-0']),
+    );
   });
 
   it('loads each marker photo from the library once for several maps', async () => {

@@ -1,10 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { buildRouteLayout } from '@/flyover/routeLayout';
 import type { RouteLayout } from '@/flyover/types';
 import {
   buildMapContent,
-  disposeMapContent,
+  createSpriteCache,
   listMarkerAssetUris,
 } from '@/rendering/buildMapContent';
 import type { MapContent, VideoFonts } from '@/rendering/types';
@@ -15,7 +15,7 @@ import { isSameJourneyOnMap } from './isSameJourneyOnMap';
 import { useMarkerPhotos } from './useMarkerPhotos';
 import { useStableValue } from './useStableValue';
 
-/** Builds what a map shows, and disposes it once it is replaced. `content` is null without fonts. */
+/** Builds what a map shows. `content` is null without fonts. */
 export function useMapContent(
   latestJourney: Journey,
   { markerStyle, emoji, mapTheme }: MapAppearance,
@@ -31,11 +31,15 @@ export function useMapContent(
   const assetUris = useMemo(() => listMarkerAssetUris(journey, appearance), [journey, appearance]);
   const { getPhotoImage } = useMarkerPhotos(assetUris);
 
+  const [spriteCache] = useState(createSpriteCache);
+  useEffect(() => spriteCache.dispose, [spriteCache]);
+
   const content = useMemo(
-    () => fonts && buildMapContent({ skia, fonts, journey, route, appearance, getPhotoImage }),
-    [skia, fonts, journey, route, appearance, getPhotoImage],
+    () =>
+      fonts &&
+      buildMapContent({ skia, fonts, journey, route, appearance, getPhotoImage, spriteCache }),
+    [skia, fonts, journey, route, appearance, getPhotoImage, spriteCache],
   );
-  useEffect(() => (content ? () => disposeMapContent(content) : undefined), [content]);
 
   return { route, content };
 }

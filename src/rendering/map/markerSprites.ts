@@ -21,7 +21,7 @@ export interface MarkerSubject {
   stopNumber: number;
   iconName: string;
   /** Without it, the `images` style shows the stop's number. */
-  photo: SkImage | null;
+  photo: { assetUri: string; image: SkImage } | null;
 }
 
 /** Start, finish, or the vehicle that arrives at the stop. */
@@ -34,7 +34,9 @@ export function getStopIconName({ stops, legs }: Journey, stopIndex: number): st
 export function getMarkerSpriteId({ choice, stopNumber, iconName, photo }: MarkerSubject): string {
   if (choice.markerStyle === 'icons') return `icon:${iconName}`;
   if (choice.markerStyle === 'emoji') return `emoji:${choice.emoji ?? DEFAULT_MARKER_EMOJI}`;
-  return choice.markerStyle === 'images' && photo ? `photo:${stopNumber}` : `number:${stopNumber}`;
+  return choice.markerStyle === 'images' && photo
+    ? `photo:${photo.assetUri}`
+    : `number:${stopNumber}`;
 }
 
 function createNumberSprite(tools: DrawingTools, stopNumber: number): SkImage {
@@ -77,6 +79,7 @@ export function createMarkerSprite(tools: DrawingTools, subject: MarkerSubject):
   const { markerStyle, emoji } = subject.choice;
   if (markerStyle === 'icons') return createIconSprite(tools, subject.iconName);
   if (markerStyle === 'emoji') return createEmojiSprite(tools, emoji ?? DEFAULT_MARKER_EMOJI);
-  if (markerStyle === 'images' && subject.photo) return createPhotoSprite(tools, subject.photo);
+  if (markerStyle === 'images' && subject.photo)
+    return createPhotoSprite(tools, subject.photo.image);
   return createNumberSprite(tools, subject.stopNumber);
 }

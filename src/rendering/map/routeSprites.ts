@@ -58,31 +58,30 @@ function createPointerSprite(skia: SkiaApi, haloColor: string): SkImage {
   });
 }
 
-/** The sprites other than markers, by sprite id, for a route that uses `vehicles`. */
-export function createRouteSprites(
+function createDestinationSprite(skia: SkiaApi): SkImage {
+  return renderDiscSprite(skia, { diameter: 28, color: colors.accent }, (canvas, scope) => {
+    canvas.drawCircle(0, 0, 5.5, scope.add(createFillPaint(skia, colors.background)));
+  });
+}
+
+/** How to draw the sprites other than markers, by sprite id, for a route that uses `vehicles`. */
+export function listRouteSprites(
   tools: DrawingTools,
   vehicles: Set<Vehicle>,
   routeColor: string,
-): Map<string, SkImage> {
+): Map<string, () => SkImage> {
   const { skia } = tools;
-  const ring = { diameter: 28, color: colors.accent };
-  const sprites = new Map([
-    [DOT_SPRITE_ID, renderDiscSprite(skia, { diameter: 14, color: colors.text })],
-    [POINTER_SPRITE_ID, createPointerSprite(skia, routeColor)],
-    [
-      DESTINATION_SPRITE_ID,
-      renderDiscSprite(skia, ring, (canvas, scope) => {
-        canvas.drawCircle(0, 0, 5.5, scope.add(createFillPaint(skia, colors.background)));
-      }),
-    ],
+  const factories = new Map([
+    [DOT_SPRITE_ID, () => renderDiscSprite(skia, { diameter: 14, color: colors.text })],
+    [POINTER_SPRITE_ID, () => createPointerSprite(skia, routeColor)],
+    [DESTINATION_SPRITE_ID, () => createDestinationSprite(skia)],
   ]);
   for (const type of vehicles) {
     for (const isMirrored of type === 'plane' ? [false] : [false, true]) {
-      sprites.set(
-        getVehicleSpriteId(type, isMirrored),
+      factories.set(getVehicleSpriteId(type, isMirrored), () =>
         createVehicleSprite(tools, type, isMirrored),
       );
     }
   }
-  return sprites;
+  return factories;
 }

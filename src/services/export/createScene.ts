@@ -4,7 +4,7 @@ import { FRAME_LAYOUTS } from '@/flyover/frameLayout';
 import { getTileKey, listFrameTiles } from '@/flyover/tiles';
 import type { FlyoverPlan, FrameState, TileId } from '@/flyover/types';
 import { createFormatter } from '@/formatting/createFormatter';
-import { buildMapContent, disposeMapContent } from '@/rendering/buildMapContent';
+import { buildMapContent, createSpriteCache } from '@/rendering/buildMapContent';
 import { createFrameRenderer } from '@/rendering/createFrameRenderer';
 import { decodeImage } from '@/rendering/decodeImage';
 import { listFramePhotos } from '@/rendering/photoUsage';
@@ -38,18 +38,21 @@ export interface Scene {
 }
 
 function buildContent(skia: SkiaApi, fonts: VideoFonts, { document, plan, jpegs }: SceneOptions) {
+  const spriteCache = createSpriteCache();
   const markerImages = new Map(
     [...jpegs.markers].map(([assetUri, jpeg]) => [assetUri, decodeImage(skia, jpeg)]),
   );
   try {
-    return buildMapContent({
+    const content = buildMapContent({
       skia,
       fonts,
       journey: document.journey,
       route: plan.route,
       appearance: document.project,
       getPhotoImage: (assetUri) => markerImages.get(assetUri) ?? null,
+      spriteCache,
     });
+    return { content, spriteCache };
   } finally {
     markerImages.forEach((image) => image?.dispose());
   }
@@ -61,7 +64,7 @@ export async function createScene(options: SceneOptions): Promise<Scene> {
   const { skia } = graphics;
   const { mapTheme } = document.project;
   const fonts = await graphics.loadFonts();
-  const content = buildContent(skia, fonts, options);
+  const { content, spriteCache } = buildContent(skia, fonts, options);
   const renderer = createFrameRenderer({
     skia,
     fonts,
@@ -108,7 +111,7 @@ export async function createScene(options: SceneOptions): Promise<Scene> {
     getDecodedBytes: () => tileCache.getDecodedBytes() + photoCache.getDecodedBytes(),
     dispose() {
       renderer.dispose();
-      disposeMapContent(content);
+      spriteCache.dispose();
       tileCache.dispose();
       photoCache.dispose();
     },

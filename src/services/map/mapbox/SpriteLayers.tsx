@@ -1,4 +1,5 @@
 import { Images, ShapeSource, SymbolLayer, type SymbolLayerStyle } from '@rnmapbox/maps';
+import type { SkImage } from '@shopify/react-native-skia';
 import type { FeatureCollection } from 'geojson';
 import { memo, useCallback, useMemo, useRef } from 'react';
 
@@ -43,12 +44,21 @@ function buildShape(placements: SpritePlacement[], scale: number): FeatureCollec
   };
 }
 
+/** Successive contents share their unchanged sprites, so each is encoded once. */
+const spriteUris = new WeakMap<SkImage, string>();
+
+function getSpriteUri(sprite: SkImage): string {
+  const uri = spriteUris.get(sprite) ?? `data:image/png;base64,${sprite.encodeToBase64()}`;
+  spriteUris.set(sprite, uri);
+  return uri;
+}
+
 /** Both platforms read `scale` only from an object; iOS ignores an entry that is a plain string. */
 function encodeSprites(sprites: MapContent['sprites']) {
   return Object.fromEntries(
     [...sprites].map(([spriteId, sprite]) => [
       spriteId,
-      { uri: `data:image/png;base64,${sprite.encodeToBase64()}`, scale: SPRITE_PIXEL_RATIO },
+      { uri: getSpriteUri(sprite), scale: SPRITE_PIXEL_RATIO },
     ]),
   );
 }
