@@ -1,4 +1,8 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import type { SkiaApi } from '@/rendering/types';
+
+const BYTES_PER_PIXEL = 4;
 
 export interface SkiaCallCounter {
   /** Counts the calls on it, and on every Skia object that it returns. */
@@ -9,6 +13,8 @@ export interface SkiaCallCounter {
   takeCalls(): string[];
   /** The type names of the objects that were made through `skia` and not disposed. */
   listUndisposedObjects(): string[];
+  /** The largest decoded size of the images that were undisposed at one time. */
+  getPeakImageBytes(): number;
 }
 
 /** In the CanvasKit build, every Skia object and factory has this key. */
@@ -20,12 +26,20 @@ function isSkiaObject(value: unknown): value is { __typename__?: string } {
 export function countSkiaCalls(skia: SkiaApi): SkiaCallCounter {
   const calls: string[] = [];
   const undisposedObjects = new Map<object, string>();
+  let peakImageBytes = 0;
+
+  function getImageBytes(): number {
+    return [...undisposedObjects]
+      .flatMap(([object, typeName]) => (typeName === 'Image' ? (object as SkImage) : []))
+      .reduce((sum, image) => sum + image.width() * image.height() * BYTES_PER_PIXEL, 0);
+  }
 
   function wrapResult(result: unknown, receiver: object) {
     if (!isSkiaObject(result)) return result;
     const typeName = result.__typename__ ?? 'Object';
     // A canvas belongs to its surface or its recorder.
     if (result !== receiver && typeName !== 'Canvas') undisposedObjects.set(result, typeName);
+    if (typeName === 'Image') peakImageBytes = Math.max(peakImageBytes, getImageBytes());
     return wrapObject(result, typeName);
   }
 
@@ -50,5 +64,6 @@ export function countSkiaCalls(skia: SkiaApi): SkiaCallCounter {
       isSkiaObject(value) ? wrapObject(value, value.__typename__ ?? 'Object') : value,
     takeCalls: () => calls.splice(0),
     listUndisposedObjects: () => [...undisposedObjects.values()],
+    getPeakImageBytes: () => peakImageBytes,
   };
 }

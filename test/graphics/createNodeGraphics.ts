@@ -4,7 +4,12 @@ import iconCodePoints from '@expo/vector-icons/build/vendor/react-native-vector-
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 
-import { createVideoFonts, ICON_FAMILY, TEXT_FAMILY } from '@/rendering/createVideoFonts';
+import {
+  createVideoFonts,
+  type FontFile,
+  ICON_FAMILY,
+  TEXT_FAMILY,
+} from '@/rendering/createVideoFonts';
 import type { SkiaApi, VideoFonts } from '@/rendering/types';
 import type { Graphics } from '@/services/graphics/Graphics';
 
@@ -25,12 +30,11 @@ const FONT_MODULES = [
   ['Noto Sans Arabic', '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf'],
 ] as const;
 
-function readFonts(skia: SkiaApi): VideoFonts {
-  const fontFiles = FONT_MODULES.map(([family, modulePath]) => ({
+export function readFontFiles(): FontFile[] {
+  return FONT_MODULES.map(([family, modulePath]) => ({
     family,
     bytes: new Uint8Array(readFileSync(require.resolve(modulePath))),
   }));
-  return createVideoFonts(skia, fontFiles, iconCodePoints);
 }
 
 /** Skia on the CPU through CanvasKit. It loads in plain Node, not under jest-expo. */
@@ -39,7 +43,7 @@ export async function createNodeGraphics(): Promise<Graphics> {
   let fonts: VideoFonts | undefined;
   return {
     skia,
-    loadFonts: async () => (fonts ??= readFonts(skia)),
+    loadFonts: async () => (fonts ??= createVideoFonts(skia, readFontFiles(), iconCodePoints)),
     createFrameSurface: ({ width, height }) => skia.Surface.Make(width, height)!,
     PictureView: () => null,
   };
