@@ -1,6 +1,4 @@
 // Builds both phone bundles, and checks their size and that they hold no development file.
-import { join } from 'node:path';
-
 import {
   type Bundle,
   exportBundles,
