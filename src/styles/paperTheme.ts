@@ -1,13 +1,14 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Importing `MD3LightTheme`, its other name, would bundle every Paper component.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import { colors } from './colors';
 import { fontFamilies } from './tokens';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     background: colors.background,
     surface: colors.background,
