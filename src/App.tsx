@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ModalBackground } from '@/components/ModalLayer';
 import { SnackbarHost } from '@/components/SnackbarHost';
+import { useBlurOnKeyboardHide } from '@/components/useBlurOnKeyboardHide';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorBoundary } from '@/screens/Error/ErrorBoundary';
 import { SplashScreen } from '@/screens/Splash/SplashScreen';
@@ -23,6 +24,7 @@ export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const canShowText = areFontsLoaded || fontError !== null;
 
+  useBlurOnKeyboardHide();
   useEffect(() => {
     if (canShowText) services.device.hideLaunchScreen();
   }, [services, canShowText]);
