@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/styles/tokens';
@@ -10,9 +9,9 @@ import { MAX_NAME_LENGTH } from '@/types';
 
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { ModalLayer } from '../ModalLayer';
 import { Screen } from '../Screen';
 import { TextField } from '../TextField';
-import { useBackButton } from '../useBackButton';
 import { type EmojiCategoryId, listEmojis, searchEmojis } from './emojiCatalog';
 import { EmojiCategoryTabs } from './EmojiCategoryTabs';
 import { EmojiChoice } from './EmojiChoice';
@@ -36,7 +35,6 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
   const [categoryId, setCategoryId] = useState<EmojiCategoryId>('travel_places');
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
-  useBackButton(onClose);
 
   function selectCategory(id: EmojiCategoryId) {
     setQuery('');
@@ -67,38 +65,36 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
   );
 
   return (
-    <Portal>
+    <ModalLayer onDismiss={onClose}>
       <StatusBar style="dark" />
-      <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.fill}>
-        <Screen header={header} isScrollable={false}>
-          <EmojiCategoryTabs value={isSearching ? null : categoryId} onChange={selectCategory} />
-          <FlashList
-            // A new key starts each category at the top.
-            key={isSearching ? 'search' : categoryId}
-            data={isSearching ? searchEmojis(query) : listEmojis(categoryId)}
-            numColumns={Math.floor((width - 2 * spacing.screen) / MIN_CELL_WIDTH)}
-            renderItem={({ item }) => (
-              <View style={styles.cell}>
-                <EmojiChoice {...item} isSelected={item.emoji === value} onSelect={selectEmoji} />
-              </View>
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="emoticon-confused-outline"
-                title="No emoji found"
-                message="Try another word, such as beach or train."
-              />
-            }
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              paddingHorizontal: spacing.screen,
-              paddingBottom: insets.bottom + spacing.screen,
-            }}
-          />
-        </Screen>
-      </View>
-    </Portal>
+      <Screen header={header} isScrollable={false}>
+        <EmojiCategoryTabs value={isSearching ? null : categoryId} onChange={selectCategory} />
+        <FlashList
+          // A new key starts each category at the top.
+          key={isSearching ? 'search' : categoryId}
+          data={isSearching ? searchEmojis(query) : listEmojis(categoryId)}
+          numColumns={Math.floor((width - 2 * spacing.screen) / MIN_CELL_WIDTH)}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>
+              <EmojiChoice {...item} isSelected={item.emoji === value} onSelect={selectEmoji} />
+            </View>
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon="emoticon-confused-outline"
+              title="No emoji found"
+              message="Try another word, such as beach or train."
+            />
+          }
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingHorizontal: spacing.screen,
+            paddingBottom: insets.bottom + spacing.screen,
+          }}
+        />
+      </Screen>
+    </ModalLayer>
   );
 }
 
