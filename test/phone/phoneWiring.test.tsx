@@ -38,6 +38,9 @@ async function startPhoneApp(mapboxAccessToken: string) {
   await screen.findByRole('button', { name: 'Create your first reel' });
 }
 
+// The tile source schedules its cleanup for after start-up, which is after the last test.
+jest.useFakeTimers({ advanceTimers: true });
+
 beforeEach(() => jest.clearAllMocks());
 
 test('starts without a Mapbox token, and never calls Mapbox', async () => {
