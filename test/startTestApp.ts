@@ -1,10 +1,13 @@
-import { type AppModel, startApp } from '@/stores/startApp';
 import type { Services } from '@/services/Services';
+import { type AppModel, startApp } from '@/stores/startApp';
 import type { ProjectDocument } from '@/types';
 
 const runningApps: AppModel[] = [];
 
-afterEach(() => runningApps.splice(0).forEach((app) => app.stopApp()));
+afterEach(() => {
+  runningApps.splice(0).forEach((app) => app.stopApp());
+  jest.useRealTimers();
+});
 
 /** The stores and their background work without any screen. It stops when the test ends. */
 export async function startTestApp(services: Services) {
@@ -30,4 +33,9 @@ export async function startTestApp(services: Services) {
 /** Lets every promise that is ready run to its end. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Fakes the clock and the timeouts until the test ends, and leaves `flushPromises` working. */
+export function installFakeTimeouts() {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
 }

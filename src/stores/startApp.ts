@@ -1,10 +1,9 @@
 import { createFormatter } from '@/formatting/createFormatter';
-import { createCachedGeocoder } from '@/services/geocoder/createCachedGeocoder';
 import type { Services } from '@/services/Services';
 
 import { createExportStore } from './exportStore';
 import { loadLibraryStore } from './libraryStore';
-import { createCachedRouter, createOfflineAwareGeocoder } from './lookups/guardedServices';
+import { createLookupClients } from './lookups/createLookupClients';
 import { startLookups } from './lookups/startLookups';
 import { loadProjectStore } from './projectStore';
 import { loadSettingsStore } from './settingsStore';
@@ -22,13 +21,7 @@ export async function startApp(services: Services) {
   const exportStore = createExportStore({ services, storage, projectStore });
   await exportStore.getState().recoverJobs();
   const libraryStore = await loadLibraryStore(photoLibrary);
-
-  const geocoder = createCachedGeocoder(
-    createOfflineAwareGeocoder(services.geocoder, device.isOnline),
-    storage.geocodeCache,
-    device.locale.languageTag,
-  );
-  const router = createCachedRouter(services.router, device.isOnline);
+  const { geocoder, router } = createLookupClients(services, storage.geocodeCache);
 
   const stopFunctions = [
     startLookups({ projectStore, geocoder, router, device }),

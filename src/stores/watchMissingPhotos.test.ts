@@ -1,6 +1,9 @@
+import { removePhotos } from '@/journey/edits/photoEdits';
+
 import { buildDocument } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { flushPromises, startTestApp } from '../../test/startTestApp';
+import { flushPromises, installFakeTimeouts, startTestApp } from '../../test/startTestApp';
+import { CHECK_TIMEOUT_MS } from './watchMissingPhotos';
 
 const FIRST_ASSET_URI = 'asset://photo-0-0';
 
@@ -14,7 +17,7 @@ async function openProject() {
     return app.getDocument().journey.photos.map((photo) => photo.isMissing);
   }
 
-  return { photoLibrary: services.photoLibrary, device: services.device, listMissingFlags };
+  return { ...services, projects: app.projects, listMissingFlags };
 }
 
 test('marks a photo that is deleted from the library', async () => {
@@ -64,4 +67,31 @@ test('keeps the flag of a photo whose check fails', async () => {
   photoLibrary.deleteAssets([FIRST_ASSET_URI]);
 
   expect(await listMissingFlags()).toEqual([false, false]);
+});
+
+test('continues after a check that hangs', async () => {
+  const { photoLibrary, listMissingFlags } = await openProject();
+  await flushPromises();
+  installFakeTimeouts();
+  jest.spyOn(photoLibrary, 'hasAsset').mockReturnValueOnce(new Promise(() => {}));
+  photoLibrary.setState({});
+  await flushPromises();
+
+  photoLibrary.deleteAssets([FIRST_ASSET_URI]);
+  await jest.advanceTimersByTimeAsync(CHECK_TIMEOUT_MS);
+
+  expect(await listMissingFlags()).toEqual([true, false]);
+});
+
+test('marks a deleted photo that an undo returns to the project', async () => {
+  const { photoLibrary, projects, listMissingFlags } = await openProject();
+  await projects.editJourney('project-1', (journey, context) =>
+    removePhotos(journey, ['photo-0-0'], context),
+  );
+  photoLibrary.deleteAssets([FIRST_ASSET_URI]);
+  await flushPromises();
+
+  await projects.undoEdit('project-1');
+
+  expect(await listMissingFlags()).toEqual([true, false]);
 });

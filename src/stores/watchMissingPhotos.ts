@@ -1,10 +1,14 @@
 import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 
 import { setMissingPhotos } from '@/journey/edits/photoEdits';
 import type { PhotoLibrary } from '@/services/photoLibrary/PhotoLibrary';
 
 import type { LibraryStore } from './libraryStore';
 import type { ProjectStore } from './projectStore';
+import { subscribeToUndo } from './subscribeToUndo';
+
+export const CHECK_TIMEOUT_MS = 10_000;
 
 interface WatchOptions {
   projectStore: ProjectStore;
@@ -13,8 +17,8 @@ interface WatchOptions {
 }
 
 /**
- * Keeps the active project's missing flags equal to the library, whenever a project opens or the
- * library changes. Returns the stop function.
+ * Keeps the active project's missing flags equal to the library, whenever a project opens, an
+ * edit is undone or the library changes. Returns the stop function.
  */
 export function watchMissingPhotos({ projectStore, libraryStore, photoLibrary }: WatchOptions) {
   const queue = new PQueue({ concurrency: 1 });
@@ -28,7 +32,9 @@ export function watchMissingPhotos({ projectStore, libraryStore, photoLibrary }:
     const missingAssetUris = new Set<string>();
     await Promise.all(
       document.journey.photos.map(async ({ assetUri, isMissing }) => {
-        const isPresent = await photoLibrary.hasAsset(assetUri).catch(() => !isMissing);
+        const isPresent = await pTimeout(photoLibrary.hasAsset(assetUri), {
+          milliseconds: CHECK_TIMEOUT_MS,
+        }).catch(() => !isMissing);
         if (!isPresent) missingAssetUris.add(assetUri);
       }),
     );
@@ -44,6 +50,7 @@ export function watchMissingPhotos({ projectStore, libraryStore, photoLibrary }:
 
   const unsubscribers = [
     libraryStore.subscribe(scheduleUpdate),
+    subscribeToUndo(projectStore, scheduleUpdate),
     projectStore.subscribe((state, previous) => {
       if (state.activeProjectId !== previous.activeProjectId) scheduleUpdate();
     }),

@@ -6,3 +6,7 @@ export type RouteFailure = RequestFailure | 'noRoute' | 'farFromRoad';
 
 export type RequestResult<Value, Failure = RequestFailure> =
   { ok: true; value: Value } | { ok: false; failure: Failure };
+
+export function isRequestFailure(failure: RouteFailure | null): failure is RequestFailure {
+  return failure !== null && failure !== 'noRoute' && failure !== 'farFromRoad';
+}

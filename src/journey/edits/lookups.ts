@@ -1,12 +1,13 @@
-import type {
-  Coordinates,
-  Journey,
-  Leg,
-  Place,
-  RequestResult,
-  RoadRoute,
-  RouteFailure,
-  Vehicle,
+import {
+  type Coordinates,
+  isRequestFailure,
+  type Journey,
+  type Leg,
+  type Place,
+  type RequestResult,
+  type RoadRoute,
+  type RouteFailure,
+  type Vehicle,
 } from '@/types';
 
 import { buildRoadPath } from '../legs/legPath';
@@ -80,7 +81,7 @@ export function applyRouteResult(
 }
 
 function isNetworkFallback({ routeStatus, routeFailure }: Leg): boolean {
-  return routeStatus === 'fallback' && routeFailure !== 'noRoute' && routeFailure !== 'farFromRoad';
+  return routeStatus === 'fallback' && isRequestFailure(routeFailure);
 }
 
 export function retryNetworkFallbacks(journey: Journey): Journey {

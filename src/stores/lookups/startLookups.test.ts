@@ -5,17 +5,17 @@ import { deleteStop } from '@/journey/edits/stopEdits';
 
 import { buildDocument, LISBON, MADRID, PORTO } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { flushPromises, startTestApp } from '../../../test/startTestApp';
+import { flushPromises, installFakeTimeouts, startTestApp } from '../../../test/startTestApp';
 import { FIRST_RETRY_DELAY_MS } from './startLookups';
 
 const PROJECT_ID = 'project-1';
 const isComplete = ({ journey }) => !hasPendingLookups(journey);
 const listNames = ({ journey }) => journey.stops.map((stop) => stop.placeName);
 
-function createServices() {
+function createServices(locations = [LISBON, PORTO, MADRID]) {
   const pendingStop = { nameSource: 'pending', placeName: 'Pending', city: null };
   const leg = { drawMode: 'road', routeStatus: 'pending' };
-  const stops = [LISBON, PORTO, MADRID].map((coordinates) => ({
+  const stops = locations.map((coordinates) => ({
     ...coordinates,
     ...pendingStop,
     leg,
@@ -28,8 +28,6 @@ function editFirstStop(app, changes) {
     updateStop(journey, 'stop-0', { ...createStopDraft(journey, 'stop-0'), ...changes }, context),
   );
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('resumes the lookups of a project that is not open after a restart', async () => {
   const app = await startTestApp(await createServices());
@@ -84,7 +82,7 @@ test('fills in names and routes when the network returns', async () => {
 
 test('retries failed names only after the delay', async () => {
   const services = await createServices();
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  installFakeTimeouts();
   services.geocoder.setFailure('unavailable');
   const app = await startTestApp(services);
   await flushPromises();
@@ -135,6 +133,74 @@ test('repeats no request after an undo', async () => {
   await app.waitForDocument(isComplete);
 
   expect([services.geocoder.calls.length, services.router.calls.length]).toEqual([3, 2]);
+});
+
+test('retries the network fallbacks that an undo restores', async () => {
+  const services = await createServices();
+  services.device.isOnline.setValue(false);
+  const app = await startTestApp(services);
+  await flushPromises();
+  await editFirstStop(app, { caption: 'Day one' });
+  services.device.isOnline.setValue(true);
+  await app.waitForDocument(isComplete);
+
+  await app.projects.undoEdit(PROJECT_ID);
+  await flushPromises();
+
+  expect(app.getDocument().journey.legs.map((leg) => leg.routeStatus)).toEqual(['ok', 'ok']);
+});
+
+test('sends no further request for a deleted project', async () => {
+  const services = await createServices();
+  services.geocoder.suspendCalls();
+  services.router.suspendCalls();
+  const app = await startTestApp(services);
+  await flushPromises();
+
+  await app.projects.deleteProject(PROJECT_ID);
+  services.geocoder.resumeCalls();
+  services.router.resumeCalls();
+  await flushPromises();
+
+  expect([services.geocoder.calls.length, services.router.calls.length]).toEqual([1, 1]);
+});
+
+describe('services that time out on a journey of 100 stops', () => {
+  async function startWithTimeouts() {
+    const locations = Array.from({ length: 100 }, (_, index) => ({ lat: 40, lon: index / -20 }));
+    const services = await createServices(locations);
+    installFakeTimeouts();
+    services.geocoder.setFailure('timeout');
+    services.router.setFailure('timeout');
+    const app = await startTestApp(services);
+    await flushPromises();
+    return { ...app, ...services };
+  }
+
+  test('get three requests each', async () => {
+    const { geocoder, router } = await startWithTimeouts();
+
+    expect([geocoder.calls.length, router.calls.length]).toEqual([3, 3]);
+  });
+
+  test('leave every leg straight, with the cause', async () => {
+    const { getDocument } = await startWithTimeouts();
+
+    const failures = getDocument().journey.legs.map((leg) => leg.routeFailure);
+
+    expect(failures).toEqual(Array(99).fill('timeout'));
+  });
+
+  test('answer every request at the retry after their recovery', async () => {
+    const { geocoder, router, getDocument } = await startWithTimeouts();
+    geocoder.setFailure(null);
+    router.setFailure(null);
+
+    await jest.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+    await flushPromises();
+
+    expect(isComplete(getDocument())).toBe(true);
+  });
 });
 
 describe('a late reply', () => {

@@ -11,8 +11,10 @@ import { getCoordinateKey } from '@/journey/naming/coordinateText';
 import type { Device } from '@/services/device/Device';
 import type { Geocoder } from '@/services/geocoder/Geocoder';
 import type { Router } from '@/services/router/Router';
+import { isRequestFailure } from '@/types';
 
 import type { ProjectStore } from '../projectStore';
+import { subscribeToUndo } from '../subscribeToUndo';
 import { createLookupWorker } from './createLookupWorker';
 
 export const FIRST_RETRY_DELAY_MS = 30_000;
@@ -58,7 +60,7 @@ export function startLookups({ projectStore, geocoder, router, device }: LookupO
       async resolveRequest(projectId, request) {
         const result = await router.route(request.vehicle, request.from, request.to);
         await syncJourney(projectId, (journey) => applyRouteResult(journey, request, result));
-        if (!result.ok) scheduleRetry();
+        if (!result.ok && isRequestFailure(result.failure)) scheduleRetry();
         return true;
       },
     },
@@ -84,7 +86,7 @@ export function startLookups({ projectStore, geocoder, router, device }: LookupO
     Object.keys(projectStore.getState().documents).forEach(retryFallbacks);
   }
 
-  function handleReturn() {
+  function resetDelayAndRetry() {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     retryFailures();
   }
@@ -94,8 +96,9 @@ export function startLookups({ projectStore, geocoder, router, device }: LookupO
       nameWorker.start();
       routeWorker.start();
     }),
-    device.isOnline.subscribe(handleReturn),
-    device.isForeground.subscribe(handleReturn),
+    subscribeToUndo(projectStore, retryFallbacks),
+    device.isOnline.subscribe(resetDelayAndRetry),
+    device.isForeground.subscribe(resetDelayAndRetry),
   ];
 
   for (const { id } of summaries.filter((summary) => summary.hasPendingLookups)) {
