@@ -8,16 +8,25 @@ export interface LibraryState {
   hasLocationAccess: boolean;
   /** Increases whenever the library or the permission may have changed. */
   revision: number;
+  /** Never rejects. A permission that cannot be read keeps its last value. */
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<void>;
 }
 
 export async function loadLibraryStore(photoLibrary: PhotoLibrary) {
   let unsubscribe: (() => void) | null = null;
+  let startedReadCount = 0;
+  let appliedReadIndex = -1;
 
   const libraryStore = createStore<LibraryState>((set, get) => {
-    async function applyPermission(permission: PhotoPermission) {
+    async function applyPermission(permissionRead: PhotoPermission | Promise<PhotoPermission>) {
+      const readIndex = startedReadCount++;
+      const permission = await permissionRead;
       const hasLocationAccess = await photoLibrary.hasLocationAccess();
+      // Reads can resolve out of order.
+      if (readIndex < appliedReadIndex) return;
+      appliedReadIndex = readIndex;
+
       // On iOS a subscription without access would open the permission prompt.
       if (permission.access === 'none') {
         unsubscribe?.();
@@ -32,7 +41,10 @@ export async function loadLibraryStore(photoLibrary: PhotoLibrary) {
       permission: { access: 'none', canAskAgain: true },
       hasLocationAccess: false,
       revision: 0,
-      refreshPermission: async () => applyPermission(await photoLibrary.getPermission()),
+      refreshPermission: () =>
+        applyPermission(photoLibrary.getPermission()).catch(() =>
+          set({ revision: get().revision + 1 }),
+        ),
       requestPermission: async () => applyPermission(await photoLibrary.requestPermission()),
     };
   });

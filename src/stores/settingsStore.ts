@@ -1,8 +1,11 @@
 import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand';
 
 import type { Services } from '@/services/Services';
 import type { Settings } from '@/types';
+
+export const TELEMETRY_TIMEOUT_MS = 5000;
 
 export interface SettingsState {
   settings: Settings;
@@ -15,8 +18,15 @@ export async function loadSettingsStore({
   settingsStorage,
   mapProvider,
 }: Pick<Services, 'settingsStorage' | 'mapProvider'>) {
+  function applyTelemetry(isEnabled: boolean) {
+    return pTimeout(mapProvider.setTelemetryEnabled(isEnabled), {
+      milliseconds: TELEMETRY_TIMEOUT_MS,
+    });
+  }
+
   const initialSettings = await settingsStorage.loadSettings();
-  await mapProvider.setTelemetryEnabled(initialSettings.telemetryEnabled);
+  // Until a call succeeds the provider shows its fallback map, so the app can start without one.
+  await applyTelemetry(initialSettings.telemetryEnabled).catch(console.warn);
   const queue = new PQueue({ concurrency: 1 });
 
   return createStore<SettingsState>((set, get) => ({
@@ -28,7 +38,7 @@ export async function loadSettingsStore({
         await settingsStorage.saveSettings(settings);
         set({ settings });
         if (settings.telemetryEnabled !== previous.telemetryEnabled) {
-          await mapProvider.setTelemetryEnabled(settings.telemetryEnabled);
+          await applyTelemetry(settings.telemetryEnabled);
         }
       }),
   }));
