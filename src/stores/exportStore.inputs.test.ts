@@ -15,7 +15,7 @@ describe('pending names', () => {
     return { ...fixture, completion };
   }
 
-  it('are awaited, and the video uses them', async () => {
+  test('are awaited, and the video uses them', async () => {
     const { projectStore, store, completion } = await startWaiting();
     const place = { placeName: 'Porto', city: 'Porto', area: null };
 
@@ -29,7 +29,7 @@ describe('pending names', () => {
     expect(store.getState().job?.outputUri).toContain('Porto');
   });
 
-  it('can be skipped', async () => {
+  test('can be skipped', async () => {
     const { store, completion } = await startWaiting();
 
     store.getState().skipLookups();
@@ -38,7 +38,7 @@ describe('pending names', () => {
     expect(store.getState().job?.status).toBe('done');
   });
 
-  it('do not delay a cancellation', async () => {
+  test('do not delay a cancellation', async () => {
     const { store, completion } = await startWaiting();
 
     store.getState().cancelExport();
@@ -47,7 +47,7 @@ describe('pending names', () => {
     expect(store.getState().job?.status).toBe('cancelled');
   });
 
-  it('are not awaited offline', async () => {
+  test('are not awaited offline', async () => {
     const { device, startExport, waitForStep } = await createPendingFixture();
     device.isOnline.setValue(false);
 
@@ -63,7 +63,7 @@ describe('photos', () => {
   const listLoadedAssetUris = ({ calls }: { calls: object[] }) =>
     calls.flatMap((call) => ('assetUri' in call ? [call.assetUri] : []));
 
-  it('are converted only when they play', async () => {
+  test('are converted only when they play', async () => {
     const { photoLibrary, startExport } = await createPhotoFixture();
 
     await startExport();
@@ -73,7 +73,7 @@ describe('photos', () => {
     );
   });
 
-  it('that were deleted are listed, and the next photo plays instead', async () => {
+  test('that were deleted are listed, and the next photo plays instead', async () => {
     const { photoLibrary, store, startExport } = await createPhotoFixture();
     photoLibrary.deleteAssets(['asset://photo-0-1']);
 
@@ -85,7 +85,20 @@ describe('photos', () => {
     expect(listLoadedAssetUris(photoLibrary)).toContain('asset://photo-0-4');
   });
 
-  it('that cannot be loaded are reported before rendering', async () => {
+  test('are loaded on another attempt once the permission is granted again', async () => {
+    const { photoLibrary, store, startExport, waitForStep } = await createPhotoFixture();
+    photoLibrary.setState({ permission: 'denied' });
+    const completion = startExport();
+    await waitForStep('warning');
+
+    photoLibrary.setState({ permission: 'full' });
+    store.getState().answerWarning('retry');
+    await completion;
+
+    expect(store.getState().result?.omissions.omittedPhotos).toEqual([]);
+  });
+
+  test('that cannot be loaded are reported before rendering', async () => {
     const { photoLibrary, startExport, waitForStep } = await createExportFixture();
     photoLibrary.setFailure(new Error('The original is in the cloud'));
 
@@ -106,14 +119,14 @@ describe('missing tiles', () => {
     return { ...fixture, completion };
   }
 
-  it('raise a warning before the encoder starts', async () => {
+  test('raise a warning before the encoder starts', async () => {
     const { videoEncoder, store } = await startWithoutTiles();
 
     expect(store.getState().job?.status).toBe('queued');
     expect(videoEncoder.calls).toEqual([]);
   });
 
-  it('are downloaded on another attempt', async () => {
+  test('are downloaded on another attempt', async () => {
     const { tileSource, store, completion } = await startWithoutTiles();
     tileSource.setFailure(null);
 
@@ -123,7 +136,7 @@ describe('missing tiles', () => {
     expect(store.getState().result?.omissions.missingTileCount).toBe(0);
   });
 
-  it('can be accepted', async () => {
+  test('can be accepted', async () => {
     const { store, completion } = await startWithoutTiles();
 
     store.getState().answerWarning('continue');
@@ -132,7 +145,7 @@ describe('missing tiles', () => {
     expect(store.getState().job?.status).toBe('done');
   });
 
-  it('let the user leave the app to get online', async () => {
+  test('let the user leave the app to get online', async () => {
     const { device, store, completion } = await startWithoutTiles();
 
     device.isForeground.setValue(false);

@@ -1,3 +1,5 @@
+import { VideoEncoderError } from '@/services/videoEncoder/VideoEncoder';
+
 import { createExportFixture } from '../../test/createExportFixture';
 import { createExportStore } from './exportStore';
 
@@ -25,7 +27,7 @@ async function expectEndWithoutFile(expectedJob: object) {
 }
 
 describe('a job that succeeds', () => {
-  it.each([
+  test.each([
     ['vertical', 30, 1080, 1920],
     ['horizontal', 60, 1920, 1080],
   ] as const)('encodes every %s frame at %i fps', async (orientation, fps, width, height) => {
@@ -41,7 +43,7 @@ describe('a job that succeeds', () => {
     ]);
   });
 
-  it('goes from queued through rendering to done', async () => {
+  test('goes from queued through rendering to done', async () => {
     const statuses = new Set<string | undefined>();
     fixture.store.subscribe(({ job }) => statuses.add(job?.status));
 
@@ -50,7 +52,7 @@ describe('a job that succeeds', () => {
     expect([...statuses]).toEqual(['queued', 'rendering', 'done']);
   });
 
-  it('keeps the screen awake only while it runs', async () => {
+  test('keeps the screen awake only while it runs', async () => {
     const completion = fixture.startExport();
     expect(fixture.device.isKeptAwake.getValue()).toBe(true);
 
@@ -58,20 +60,20 @@ describe('a job that succeeds', () => {
     expect(fixture.device.isKeptAwake.getValue()).toBe(false);
   });
 
-  it('saves its orientation in the project', async () => {
+  test('saves its orientation in the project', async () => {
     await fixture.startExport({ orientation: 'horizontal' });
 
     const document = await fixture.storage.projects.loadDocument('project-1');
     expect(document?.project.lastExportOrientation).toBe('horizontal');
   });
 
-  it('starts once on a double tap', async () => {
+  test('starts once on a double tap', async () => {
     await Promise.all([fixture.startExport(), fixture.startExport()]);
 
     expect(fixture.videoEncoder.sessions).toHaveLength(1);
   });
 
-  it('replaces the row and the video of the job before it', async () => {
+  test('replaces the row and the video of the job before it', async () => {
     await fixture.startExport();
     await fixture.projectStore.getState().renameProject('project-1', 'Second');
     await fixture.startExport();
@@ -80,7 +82,7 @@ describe('a job that succeeds', () => {
     expect(await fixture.storage.exportJobs.listJobs()).toMatchObject([{ id: 'id-2' }]);
   });
 
-  it('finishes when its row cannot be saved', async () => {
+  test('finishes when its row cannot be saved', async () => {
     jest.spyOn(fixture.storage.exportJobs, 'saveJob').mockRejectedValue(new Error('disk I/O'));
 
     await fixture.startExport();
@@ -90,7 +92,7 @@ describe('a job that succeeds', () => {
 });
 
 describe('cancelling', () => {
-  it('ends a rendering job without a file', async () => {
+  test('ends a rendering job without a file', async () => {
     const { completion } = await startRendering();
 
     fixture.store.getState().cancelExport();
@@ -100,7 +102,7 @@ describe('cancelling', () => {
     expect(fixture.videoEncoder.sessions[0]?.status).toBe('cancelled');
   });
 
-  it.each(['photoLibrary', 'tileSource', 'videoEncoder'] as const)(
+  test.each(['photoLibrary', 'tileSource', 'videoEncoder'] as const)(
     'ends a job whose %s hangs',
     async (serviceName) => {
       const service = fixture[serviceName];
@@ -118,7 +120,7 @@ describe('cancelling', () => {
     },
   );
 
-  it('forgets a running job that is dismissed', async () => {
+  test('forgets a running job that is dismissed', async () => {
     const { completion } = await startRendering();
 
     fixture.store.getState().dismissJob();
@@ -138,7 +140,7 @@ describe('a fault while rendering', () => {
       )
       .mockReturnValueOnce(null);
 
-  it.each<[string, string, () => void]>([
+  test.each<[string, string, () => void]>([
     ['the background', 'interrupted', () => fixture.device.isForeground.setValue(false)],
     ['full storage', 'storageFull', () => fixture.exportFiles.isStorageFull.setValue(true)],
     ['an encoder timeout', 'encoderFailed', () => fixture.videoEncoder.setFailure('timeout')],
@@ -152,7 +154,7 @@ describe('a fault while rendering', () => {
     await expectEndWithoutFile({ status: 'failed', error });
   });
 
-  it('does not affect the next job', async () => {
+  test('does not affect the next job', async () => {
     fixture.videoEncoder.setFailure('failed');
     await fixture.startExport();
     fixture.videoEncoder.setFailure(null);
@@ -163,13 +165,53 @@ describe('a fault while rendering', () => {
   });
 });
 
-it('fails before it loads anything when storage is short', async () => {
+test('fails before it loads anything when storage is short', async () => {
   fixture.exportFiles.isStorageFull.setValue(true);
 
   await fixture.startExport();
 
   await expectEndWithoutFile({ status: 'failed', error: 'storageFull' });
   expect(fixture.photoLibrary.calls).toEqual([]);
+});
+
+describe('a fault before rendering', () => {
+  const error = new Error('I/O error');
+
+  test.each<[string, string, () => void]>([
+    [
+      'the fonts',
+      'renderFailed',
+      () => jest.spyOn(fixture.graphics, 'loadFonts').mockRejectedValue(error),
+    ],
+    [
+      'the output directory',
+      'renderFailed',
+      () =>
+        jest.spyOn(fixture.exportFiles, 'createVideoUri').mockImplementation(() => {
+          throw error;
+        }),
+    ],
+    ['the encoder', 'encoderFailed', () => fixture.videoEncoder.setFailure('unsupported')],
+  ])('in %s fails the job as %s', async (_, expectedFailure, injectFault) => {
+    injectFault();
+
+    await fixture.startExport();
+
+    await expectEndWithoutFile({ status: 'failed', error: expectedFailure });
+  });
+});
+
+test('fails without a file when the encoder cannot finish it', async () => {
+  const { videoEncoder } = fixture;
+  const { startSession } = videoEncoder;
+  jest.spyOn(videoEncoder, 'startSession').mockImplementation(async (...parameters) => ({
+    ...(await startSession(...parameters)),
+    finish: () => Promise.reject(new VideoEncoderError('timeout', 'finish timed out')),
+  }));
+
+  await fixture.startExport();
+
+  await expectEndWithoutFile({ status: 'failed', error: 'encoderFailed' });
 });
 
 describe('recoverJobs', () => {
@@ -179,7 +221,7 @@ describe('recoverJobs', () => {
     return store.getState();
   }
 
-  it('fails the job of a killed app and deletes its file', async () => {
+  test('fails the job of a killed app and deletes its file', async () => {
     await startRendering();
     fixture.videoEncoder.suspendCalls();
 
@@ -190,7 +232,7 @@ describe('recoverJobs', () => {
     expect(fixture.exportFiles.files.size).toBe(0);
   });
 
-  it('deletes the row and the video of a finished job', async () => {
+  test('deletes the row and the video of a finished job', async () => {
     await fixture.startExport();
 
     const { job } = await relaunchStore();

@@ -27,7 +27,7 @@ function createServices() {
 }
 
 describe('saveOfflineMaps', () => {
-  it.each([
+  test.each([
     ['vertical', 30],
     ['horizontal', 60],
   ] as const)('retains the tiles of a %s export at %d fps', async (orientation, fps) => {
@@ -40,7 +40,7 @@ describe('saveOfflineMaps', () => {
     expect(tiles).toEqual(expect.arrayContaining(expectedTiles));
   });
 
-  it('saves a pack for the live map and ends its progress at 1', async () => {
+  test('saves a pack for the live map and ends its progress at 1', async () => {
     const services = createServices();
     const onProgress = jest.fn();
 
@@ -49,7 +49,7 @@ describe('saveOfflineMaps', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
-  it('keeps the saved maps when the tiles of a later attempt are missing', async () => {
+  test('keeps the saved maps when the tiles of a later attempt are missing', async () => {
     const services = createServices();
     await saveOfflineMaps(services, DOCUMENT, jest.fn());
     services.tileSource.setFailure('offline');
@@ -60,7 +60,7 @@ describe('saveOfflineMaps', () => {
     expect(services.tileSource.retainedTiles.get(PROJECT_ID)?.theme).toBe('light');
   });
 
-  it('resolves to false and retains nothing when the first pack fails', async () => {
+  test('resolves to false and retains nothing when the first pack fails', async () => {
     const services = createServices();
     services.mapProvider.setFailure(new Error('Tile pack limit exceeded'));
 
@@ -70,7 +70,7 @@ describe('saveOfflineMaps', () => {
 });
 
 describe('deleteOfflineMaps', () => {
-  it('removes the pack and releases the tiles', async () => {
+  test('removes the pack and releases the tiles', async () => {
     const services = createServices();
     await saveOfflineMaps(services, DOCUMENT, jest.fn());
 
@@ -80,7 +80,7 @@ describe('deleteOfflineMaps', () => {
     expect(services.tileSource.retainedTiles.size).toBe(0);
   });
 
-  it('stops a save that is still downloading', async () => {
+  test('stops a save that is still downloading', async () => {
     const services = createServices();
     const save = saveOfflineMaps(services, DOCUMENT, jest.fn());
 
@@ -91,7 +91,21 @@ describe('deleteOfflineMaps', () => {
     expect(services.mapProvider.offlinePacks.size).toBe(0);
   });
 
-  it('resolves when the map service fails', async () => {
+  test('removes a pack that completes after the deletion', async () => {
+    const services = createServices();
+    const { mapProvider } = services;
+    const { saveOfflinePack } = mapProvider;
+    jest.spyOn(mapProvider, 'saveOfflinePack').mockImplementation(async (...parameters) => {
+      await deleteOfflineMaps(services, PROJECT_ID);
+      await saveOfflinePack(...parameters);
+    });
+
+    await saveOfflineMaps(services, DOCUMENT, jest.fn());
+
+    expect(mapProvider.offlinePacks.size).toBe(0);
+  });
+
+  test('resolves when the map service fails', async () => {
     const services = createServices();
     services.mapProvider.setFailure(new Error('Tile store is unavailable'));
 

@@ -70,9 +70,11 @@ export async function saveOfflineMaps(
     await downloadMaps(services, document, controller.signal, onProgress);
     return true;
   } catch {
+    // A step that was running during a deletion has written its result after it.
+    const isDeleted = !latestSaves.has(projectId);
     // The switch stays off, so the user could not remove what was saved so far.
-    if (!keepsOfflineMaps && !controller.signal.aborted)
-      await deleteOfflineMaps(services, projectId);
+    const isFailedFirstSave = !keepsOfflineMaps && !controller.signal.aborted;
+    if (isDeleted || isFailedFirstSave) await deleteOfflineMaps(services, projectId);
     return false;
   }
 }

@@ -15,6 +15,8 @@ import { loadProjectStore } from './projectStore';
 
 const PROJECT_ID = 'project-1';
 const deleteFirstStop = (journey, context) => deleteStop(journey, 'stop-0', context);
+const markFirstPhotoMissing = (journey) =>
+  setMissingPhotos(journey, new Set(['asset://photo-0-0']));
 
 async function openStore() {
   const { projects: repository } = await createMemoryStorage();
@@ -110,9 +112,51 @@ test('does not recreate a deleted project when a lookup arrives', async () => {
   expect(await repository.listSummaries()).toEqual([]);
 });
 
+test('keeps no state of a deleted project', async () => {
+  const { store, actions } = await openStore();
+  await actions.editJourney(PROJECT_ID, deleteFirstStop);
+
+  await actions.deleteProject(PROJECT_ID);
+
+  const { summaries, documents, undoStacks, activeProjectId } = store.getState();
+  expect([summaries, documents, undoStacks, activeProjectId]).toEqual([[], {}, {}, null]);
+});
+
+test('keeps a project whose deletion fails', async () => {
+  const { actions, repository, document, getDocument } = await openStore();
+  jest.spyOn(repository, 'deleteProject').mockRejectedValue(new Error('disk I/O error'));
+
+  await expect(actions.deleteProject(PROJECT_ID)).rejects.toThrow('disk I/O error');
+
+  expect(getDocument()).toEqual(document);
+});
+
+test('keeps a rename that overlaps an edit and a background update', async () => {
+  const { actions, repository } = await openStore();
+
+  await Promise.all([
+    actions.editJourney(PROJECT_ID, deleteFirstStop),
+    actions.renameProject(PROJECT_ID, 'Iberia'),
+    actions.syncJourney(PROJECT_ID, markFirstPhotoMissing),
+  ]);
+
+  expect(await repository.loadDocument(PROJECT_ID)).toMatchObject({
+    project: { title: 'Iberia' },
+    journey: { stops: [{}, {}], photos: [{ isMissing: true }, {}, {}] },
+  });
+});
+
 describe('undoEdit', () => {
-  const markFirstPhotoMissing = (journey) =>
-    setMissingPhotos(journey, new Set(['asset://photo-0-0']));
+  test('can be repeated after a failed save', async () => {
+    const { actions, repository, document, getDocument } = await openStore();
+    await actions.editJourney(PROJECT_ID, deleteFirstStop);
+    jest.spyOn(repository, 'saveDocument').mockRejectedValueOnce(new Error('disk is full'));
+    await actions.undoEdit(PROJECT_ID).catch(() => undefined);
+
+    await actions.undoEdit(PROJECT_ID);
+
+    expect(getDocument().journey).toEqual(document.journey);
+  });
 
   test('keeps a missing flag that was set after the edit', async () => {
     const { actions, getDocument } = await openStore();

@@ -171,7 +171,9 @@ export async function loadProjectStore({ repository, createId }: ProjectStoreOpt
           const { [projectId]: deletedDocument, ...documents } = get().documents;
           const { [projectId]: deletedUndoStack, ...undoStacks } = get().undoStacks;
           const summaries = get().summaries.filter((summary) => summary.id !== projectId);
-          set({ documents, undoStacks, summaries });
+          const activeProjectId =
+            get().activeProjectId === projectId ? null : get().activeProjectId;
+          set({ documents, undoStacks, summaries, activeProjectId });
         }),
     };
   });
