@@ -63,7 +63,7 @@ function buildLegSchedule(vehicle: Vehicle, lengthDegrees: number): Schedule {
 describe('the camera of any trip', () => {
   const journeys = createJourneyArbitrary();
 
-  it('pans at most 2 short sides a second', () => {
+  test('pans at most 2 short sides a second', () => {
     checkProperty(journeys, (schedule) => {
       const speeds = listVelocities(schedule).map(({ x, y }) => Math.hypot(x, y));
 
@@ -71,7 +71,7 @@ describe('the camera of any trip', () => {
     });
   });
 
-  it('zooms at most 5 levels a second', () => {
+  test('zooms at most 5 levels a second', () => {
     checkProperty(journeys, (schedule) => {
       const speeds = listVelocities(schedule).map(({ zoom }) => Math.abs(zoom));
 
@@ -79,7 +79,7 @@ describe('the camera of any trip', () => {
     });
   });
 
-  it('shows no void above or below the world', () => {
+  test('shows no void above or below the world', () => {
     checkProperty(journeys, (schedule) => {
       const halfHeight = FRAME_LAYOUTS[schedule.orientation].size.height / 2;
       const gaps = listStates(schedule).map(({ map: { camera } }) => {
@@ -95,7 +95,7 @@ describe('the camera of any trip', () => {
 describe('the camera of any trip within a continent', () => {
   const journeys = createJourneyArbitrary({ maxStepDegrees: 10, maxLatitude: 65 });
 
-  it('changes its velocity gradually', () => {
+  test('changes its velocity gradually', () => {
     checkProperty(journeys, (schedule) => {
       const velocities = listVelocities(schedule);
       const zoomChanges = mapPairs(velocities, (from, to) => Math.abs(to.zoom - from.zoom));
@@ -105,7 +105,7 @@ describe('the camera of any trip within a continent', () => {
     });
   });
 
-  it('holds the stop at dwellAnchor throughout a dwell', () => {
+  test('holds the stop at dwellAnchor throughout a dwell', () => {
     checkProperty(journeys, (schedule) => {
       const { dwellAnchor } = FRAME_LAYOUTS[schedule.orientation];
       const errors = listStates(schedule, 'dwell').map(({ map }) =>
@@ -116,7 +116,7 @@ describe('the camera of any trip within a continent', () => {
     });
   });
 
-  it('keeps the vehicle in view', () => {
+  test('keeps the vehicle in view', () => {
     checkProperty(journeys, (schedule) => {
       const { size } = FRAME_LAYOUTS[schedule.orientation];
       const view = { x: 24, y: 24, width: size.width - 48, height: size.height - 48 };
@@ -128,7 +128,7 @@ describe('the camera of any trip within a continent', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['openingRouteArea', () => 0],
     ['closingRouteArea', (schedule: Schedule) => schedule.durationSeconds - 1.2],
   ] as const)('fits every stop into %s', (areaName, getTimeSeconds) => {
@@ -145,7 +145,7 @@ describe('the camera of any trip within a continent', () => {
 });
 
 describe('zoom', () => {
-  it.each<[Vehicle, number, number, number]>([
+  test.each<[Vehicle, number, number, number]>([
     ['plane', 0.5, 2, 5],
     ['plane', 90, 2, 5],
     ['train', 12, 5, 9],
@@ -163,7 +163,7 @@ describe('zoom', () => {
     expect(Math.max(...zooms)).toBeLessThan(maxZoom + 1e-6);
   });
 
-  it('leaves the range on a very long drive only as far as the pan limit needs', () => {
+  test('leaves the range on a very long drive only as far as the pan limit needs', () => {
     const schedule = buildLegSchedule('car', 20);
     const { startSeconds, endSeconds } = schedule.segments[2]!;
     const velocity = listVelocities(schedule)[Math.round(((startSeconds + endSeconds) / 2) * FPS)]!;
@@ -172,7 +172,7 @@ describe('zoom', () => {
   });
 });
 
-it('never holds the map still', () => {
+test('never holds the map still', () => {
   const stops = [LISBON, PORTO, MADRID].map((stop) => ({ ...stop, photoCount: 4 }));
   const velocities = listVelocities(buildSchedule(buildJourneyFromStops(stops), 'vertical'));
   const stillCount = velocities.filter(({ x, y }) => Math.hypot(x, y) < 1).length;
@@ -180,7 +180,7 @@ it('never holds the map still', () => {
   expect(stillCount).toBeLessThan(FPS / 4);
 });
 
-it('crosses the antimeridian the short way', () => {
+test('crosses the antimeridian the short way', () => {
   const journey = buildJourneyFromStops([
     { lat: -17, lon: 178 },
     { lat: -14, lon: -172, leg: { vehicle: 'plane' } },
@@ -202,20 +202,20 @@ describe('a winding road to the east', () => {
   ]);
   const states = listStates(buildSchedule(journey, 'vertical'), 'move');
 
-  it('does not shake the camera', () => {
+  test('does not shake the camera', () => {
     const steps = mapPairs(states, (from, to) => to.map.camera.lat - from.map.camera.lat);
     const reversals = mapPairs(steps, (from, to) => from * to < 0).filter(Boolean);
 
     expect(reversals.length).toBeLessThanOrEqual(3);
   });
 
-  it('keeps the vehicle facing east', () => {
+  test('keeps the vehicle facing east', () => {
     const errors = states.map((state) => Math.abs(state.map.vehicle!.headingDegrees - 90));
 
     expect(Math.max(...errors)).toBeLessThan(20);
   });
 });
 
-it('rejects a journey without stops', () => {
+test('rejects a journey without stops', () => {
   expect(() => buildSchedule(buildJourneyFromStops([]), 'vertical')).toThrow(RangeError);
 });

@@ -26,7 +26,7 @@ const listDwellStopIndexes = (journey: Journey) =>
   listDwells(journey).map((dwell) => dwell.stopIndex);
 
 describe('a video below the cap', () => {
-  it('plays an opening, each stop and leg, and a closing', () => {
+  test('plays an opening, each stop and leg, and a closing', () => {
     const timing = buildTiming(buildTrip(2, (index) => ({ photoCount: index + 1 })));
 
     expect(timing.segments.map((segment) => [segment.kind, getSeconds(segment)])).toEqual([
@@ -39,7 +39,7 @@ describe('a video below the cap', () => {
     expect(timing.isCondensed).toBe(false);
   });
 
-  it.each([
+  test.each([
     [0, 1.5],
     [99_000, 2.3],
     [9_999_000, 3.1],
@@ -49,13 +49,13 @@ describe('a video below the cap', () => {
     expect(getSeconds(move!)).toBeCloseTo(expectedSeconds);
   });
 
-  it('dwells at a stop without photos as for one photo', () => {
+  test('dwells at a stop without photos as for one photo', () => {
     const [dwell] = listDwells(buildTrip(2, () => ({ photoCount: 0 })));
 
     expect(getSeconds(dwell!)).toBeCloseTo(1.2);
   });
 
-  it('plays the first four photos that are not missing', () => {
+  test('plays the first four photos that are not missing', () => {
     const journey = buildTrip(1, () => ({ photoCount: 6 }));
     journey.photos[1]!.isMissing = true;
 
@@ -64,13 +64,13 @@ describe('a video below the cap', () => {
     );
   });
 
-  it('has no segments without stops', () => {
+  test('has no segments without stops', () => {
     expect(buildTiming(buildJourneyFromStops([])).segments).toEqual([]);
   });
 });
 
 describe('a video over the cap', () => {
-  it('first shortens the photos', () => {
+  test('first shortens the photos', () => {
     const journey = buildTrip(15, () => ({ photoCount: 4 }));
 
     expect(listDwells(journey).flatMap((dwell) => dwell.assetUris)).toHaveLength(60);
@@ -78,7 +78,7 @@ describe('a video over the cap', () => {
     expect(buildTiming(journey).isCondensed).toBe(true);
   });
 
-  it('then shows fewer photos at 0.7 s each, with the legs unchanged', () => {
+  test('then shows fewer photos at 0.7 s each, with the legs unchanged', () => {
     const journey = buildTrip(20, () => ({ photoCount: 4 }));
     const dwells = listDwells(journey);
 
@@ -87,14 +87,14 @@ describe('a video over the cap', () => {
     expect(getSeconds(listMoves(journey)[0]!)).toBeCloseTo(1.9);
   });
 
-  it('then shortens the legs, with one photo at every stop', () => {
+  test('then shortens the legs, with one photo at every stop', () => {
     const journey = buildTrip(50, () => ({ photoCount: 4 }));
 
     expect(listDwells(journey).map((dwell) => dwell.assetUris.length)).toEqual(Array(50).fill(1));
     expect(getSeconds(listMoves(journey)[0]!)).toBeCloseTo((85 - 50 * 0.7) / 49);
   });
 
-  it('then passes through the stop with the fewest photos', () => {
+  test('then passes through the stop with the fewest photos', () => {
     const journey = buildTrip(58, (index) => ({ photoCount: index === 20 ? 1 : 2 }));
 
     expect(listMoves(journey).filter((move) => move.toStopIndex > move.fromStopIndex + 1)).toEqual([
@@ -102,7 +102,7 @@ describe('a video over the cap', () => {
     ]);
   });
 
-  it('passes through captioned stops last', () => {
+  test('passes through captioned stops last', () => {
     const journey = buildTrip(100, (index) =>
       index === 20 ? { photoCount: 0, caption: 'The best lunch' } : { photoCount: 2 },
     );
@@ -110,7 +110,7 @@ describe('a video over the cap', () => {
     expect(listDwellStopIndexes(journey)).toContain(20);
   });
 
-  it('spreads the passed stops over the trip when all are alike', () => {
+  test('spreads the passed stops over the trip when all are alike', () => {
     const legCounts = listMoves(buildTrip(100, () => ({}))).map(
       (move) => move.toStopIndex - move.fromStopIndex,
     );
@@ -123,14 +123,14 @@ describe('any trip', () => {
   const checkProperty = (check: (journey: Journey) => void) =>
     fc.assert(fc.property(createJourneyArbitrary(), check), { seed: 4, numRuns: 150 });
 
-  it('lasts at most 90 s', () => {
+  test('lasts at most 90 s', () => {
     checkProperty((journey) => {
       expect(buildTiming(journey).durationSeconds).toBeLessThanOrEqual(90);
       expect(getFrameCount(buildTiming(journey), 60)).toBeLessThanOrEqual(5400);
     });
   });
 
-  it('has contiguous segments', () => {
+  test('has contiguous segments', () => {
     checkProperty((journey) => {
       const { segments, durationSeconds } = buildTiming(journey);
 
@@ -141,14 +141,14 @@ describe('any trip', () => {
     });
   });
 
-  it('keeps at least 0.7 s for a dwell and 0.8 s for a move', () => {
+  test('keeps at least 0.7 s for a dwell and 0.8 s for a move', () => {
     checkProperty((journey) => {
       expect(Math.min(...listDwells(journey).map(getSeconds))).toBeGreaterThan(0.7 - 1e-9);
       expect(Math.min(...listMoves(journey).map(getSeconds))).toBeGreaterThan(0.8 - 1e-9);
     });
   });
 
-  it('dwells at the first and the last stop', () => {
+  test('dwells at the first and the last stop', () => {
     checkProperty((journey) => {
       expect(listDwellStopIndexes(journey)).toEqual(
         expect.arrayContaining([0, journey.stops.length - 1]),

@@ -6,7 +6,7 @@ import { buildRouteLayout } from './routeLayout';
 const VIEWPORT = { width: 400, height: 600 };
 const AREA = { x: 50, y: 300, width: 200, height: 200 };
 
-it('spans the area with the route', () => {
+test('spans the area with the route', () => {
   const route = buildRouteLayout(buildJourneyFromStops([LISBON, MADRID]));
   const camera = fitCamera(route, VIEWPORT, AREA);
   const start = projectToScreen(LISBON, camera, VIEWPORT);
@@ -17,13 +17,13 @@ it('spans the area with the route', () => {
   );
 });
 
-it('shows a single stop at maxZoom', () => {
+test('shows a single stop at maxZoom', () => {
   const route = buildRouteLayout(buildJourneyFromStops([LISBON]));
 
   expect(fitCamera(route, VIEWPORT, AREA, 9).zoom).toBeCloseTo(9);
 });
 
-it('fills the height with the world when there is no stop', () => {
+test('fills the height with the world when there is no stop', () => {
   const camera = fitCamera({ stopPositions: [], legPositions: [] }, VIEWPORT, AREA);
 
   expect(camera).toMatchObject({ lat: expect.closeTo(0), zoom: Math.log2(600 / 512) });

@@ -14,7 +14,7 @@ function getSegmentState(segmentIndex: number, fraction: number) {
   return getFrameState(schedule, startSeconds + fraction * (endSeconds - startSeconds));
 }
 
-it('opens with the first marker and the outline of the route', () => {
+test('opens with the first marker and the outline of the route', () => {
   expect(getFrameState(schedule, 0).map).toMatchObject({
     reachedStopCount: 1,
     latestMarkerScale: 1,
@@ -23,14 +23,14 @@ it('opens with the first marker and the outline of the route', () => {
   });
 });
 
-it('has drawn half a leg halfway through its move', () => {
+test('has drawn half a leg halfway through its move', () => {
   expect(getSegmentState(4, 0.5)).toMatchObject({
     travelledDistanceM: expect.closeTo(550_000),
     map: { legIndex: 1, legProgress: expect.closeTo(0.5), vehicle: { type: 'train', scale: 1 } },
   });
 });
 
-it('grows the marker from nothing past its size on arrival', () => {
+test('grows the marker from nothing past its size on arrival', () => {
   const scales = [0, 0.2, 0.9].map(
     (fraction) => getSegmentState(3, fraction).map.latestMarkerScale,
   );
@@ -38,7 +38,7 @@ it('grows the marker from nothing past its size on arrival', () => {
   expect(scales).toEqual([expect.closeTo(0), expect.closeTo(1.2, 1), 1]);
 });
 
-it('ends with the whole route, also for a time past the end', () => {
+test('ends with the whole route, also for a time past the end', () => {
   expect(getFrameState(schedule, 1000)).toMatchObject({
     timeSeconds: schedule.durationSeconds,
     travelledDistanceM: 800_000,
@@ -46,7 +46,7 @@ it('ends with the whole route, also for a time past the end', () => {
   });
 });
 
-it('never decreases the distance, also through stops that are passed', () => {
+test('never decreases the distance, also through stops that are passed', () => {
   const stops = Array.from({ length: 100 }, (_, index) => ({ lat: index % 3, lon: index / 10 }));
   const condensedSchedule = buildSchedule(buildJourneyFromStops(stops), 'vertical');
   const distancesM = Array.from(

@@ -1,7 +1,7 @@
 import { buildJourneyFromStops } from '../../test/builders';
 import { buildRouteLayout } from './routeLayout';
 
-it('continues longitudes past the antimeridian and back', () => {
+test('continues longitudes past the antimeridian and back', () => {
   const stops = [170, -170, -100, 175].map((lon) => ({ lat: 0, lon }));
   const { stopPositions, legPositions } = buildRouteLayout(buildJourneyFromStops(stops));
 

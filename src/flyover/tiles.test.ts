@@ -18,26 +18,26 @@ function listMapFrames(schedule: Schedule, fps: 30 | 60) {
 }
 
 describe('listVisibleTiles', () => {
-  it('gives each tile its bounds on screen', () => {
+  test('gives each tile its bounds on screen', () => {
     expect(listVisibleTiles({ lon: 0, lat: 0, zoom: 0 }, VIEWPORT, 0)).toEqual([
       { tile: { z: 0, x: 0, y: 0 }, bounds: { x: -156, y: -206, width: 512, height: 512 } },
     ]);
   });
 
-  it('wraps columns at the antimeridian', () => {
+  test('wraps columns at the antimeridian', () => {
     const tiles = listVisibleTiles({ lon: -180, lat: 30, zoom: 2 }, VIEWPORT, 2);
 
     expect(tiles.map(({ tile }) => getTileKey(tile))).toEqual(['2/3/1', '2/0/1']);
   });
 });
 
-it('lists both levels during a cross-fade', () => {
+test('lists both levels during a cross-fade', () => {
   const frame = { camera: { lon: 10, lat: 10, zoom: 4 }, tileLevel: 3.5 };
 
   expect(new Set(listFrameTiles(frame, VIEWPORT).map(({ z }) => z))).toEqual(new Set([3, 4]));
 });
 
-it.each([30, 60] as const)('plans exactly the tiles that are drawn at %i fps', (fps) => {
+test.each([30, 60] as const)('plans exactly the tiles that are drawn at %i fps', (fps) => {
   const schedule = buildSchedule(buildJourneyFromStops([LISBON, PORTO, MADRID]), 'horizontal');
   const drawnKeys = listMapFrames(schedule, fps)
     .flatMap((frame) => listFrameTiles(frame, FRAME_LAYOUTS.horizontal.size))
@@ -53,11 +53,11 @@ describe('any trip', () => {
       { seed: 4, numRuns: 20, endOnFailure: true },
     );
 
-  it('needs at most 800 tiles', () => {
+  test('needs at most 800 tiles', () => {
     checkProperty((schedule) => expect(planTiles(schedule, 30).length).toBeLessThanOrEqual(800));
   });
 
-  it('takes at least six frames to change the tile level', () => {
+  test('takes at least six frames to change the tile level', () => {
     checkProperty((schedule) => {
       const levels = listMapFrames(schedule, 30).map((frame) => frame.tileLevel);
       const steps = levels.slice(1).map((level, index) => Math.abs(level - levels[index]!));
@@ -66,7 +66,7 @@ describe('any trip', () => {
     });
   });
 
-  it('draws one level in most frames', () => {
+  test('draws one level in most frames', () => {
     checkProperty((schedule) => {
       const frames = listMapFrames(schedule, 30);
       const fadingFrames = frames.filter((frame) => !Number.isInteger(frame.tileLevel));
@@ -75,7 +75,7 @@ describe('any trip', () => {
     });
   });
 
-  it('draws at most 20 tiles in a frame', () => {
+  test('draws at most 20 tiles in a frame', () => {
     checkProperty((schedule) => {
       const tileCounts = listMapFrames(schedule, 60).map(
         (frame) => listFrameTiles(frame, FRAME_LAYOUTS.vertical.size).length,

@@ -47,7 +47,7 @@ async function dropAndWaitForSave(page: Page) {
   await page.getByRole('button', { name: 'Undo last change' }).waitFor();
 }
 
-it('reorders a stop that is dragged by its handle', async () => {
+test('reorders a stop that is dragged by its handle', async () => {
   const page = await openScrolledTimeline();
 
   await pressPointer(page, page.getByRole('button', { name: 'Reorder Alfama' }));
@@ -57,7 +57,7 @@ it('reorders a stop that is dragged by its handle', async () => {
   expect((await listStopNames()).slice(0, 3)).toEqual(['Estrela', 'Alfama', 'Alcântara']);
 });
 
-it('reorders a stop that is dragged after a long press', async () => {
+test('reorders a stop that is dragged after a long press', async () => {
   const page = await openScrolledTimeline();
 
   await pressPointer(page, getStopCard(page, 1));
@@ -68,7 +68,7 @@ it('reorders a stop that is dragged after a long press', async () => {
   expect((await listStopNames()).slice(0, 3)).toEqual(['Estrela', 'Alfama', 'Alcântara']);
 });
 
-it('scrolls to the end of a long list while a stop is held at the bottom edge', async () => {
+test('scrolls to the end of a long list while a stop is held at the bottom edge', async () => {
   const page = await openScrolledTimeline({ setUp: (controls) => saveLongJourney(controls, 20) });
 
   await pressPointer(page, page.getByRole('button', { name: 'Reorder Town 1', exact: true }));
@@ -82,7 +82,7 @@ it('scrolls to the end of a long list while a stop is held at the bottom edge', 
   expect((await listStopNames('project-1')).slice(-2)).toEqual(['Town 20', 'Town 1']);
 });
 
-it('moves an Unplaced photo that is dragged onto a stop', async () => {
+test('moves an Unplaced photo that is dragged onto a stop', async () => {
   const page = await openScrolledTimeline();
   const { photos, stops } = await loadJourney();
   const photoId = photos.find((photo) => photo.stopId === null)!.id;
@@ -95,7 +95,7 @@ it('moves an Unplaced photo that is dragged onto a stop', async () => {
   expect(movedPhoto?.stopId).toBe(stops[1]!.id);
 });
 
-it('scrolls up while an Unplaced photo is held at the top edge', async () => {
+test('scrolls up while an Unplaced photo is held at the top edge', async () => {
   const page = await openScrolledTimeline();
   await scrollTimeline(page, 1200);
 
@@ -110,7 +110,7 @@ it('scrolls up while an Unplaced photo is held at the top edge', async () => {
   expect(await page.getByText('1 photo moved to Alfama').isVisible()).toBe(true);
 });
 
-it('moves every selected photo when one of them is dragged', async () => {
+test('moves every selected photo when one of them is dragged', async () => {
   const page = await openScrolledTimeline();
   await pressButton(page, /^Unplaced/);
   await pressButton(page, 'Select all');

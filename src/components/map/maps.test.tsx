@@ -35,7 +35,7 @@ describe('RouteMap', () => {
     return <RouteMap journey={journey} appearance={project} padding={{ ...PADDING }} />;
   }
 
-  it('fits every stop inside the padding', async () => {
+  test('fits every stop inside the padding', async () => {
     const { renders } = await renderMap(createRouteMap());
 
     const { frame, size, scale } = renders.at(-1)!;
@@ -46,7 +46,7 @@ describe('RouteMap', () => {
     expect(getScreenY(LISBON)).toBeCloseTo(size.height - PADDING.bottom);
   });
 
-  it('keeps its content and camera when only a name and a caption change', async () => {
+  test('keeps its content and camera when only a name and a caption change', async () => {
     const { contents, frames } = await renderMap(createRouteMap());
     const stops = DOCUMENT.journey.stops.map((stop) => ({ ...stop, placeName: 'A', caption: 'B' }));
 
@@ -55,7 +55,7 @@ describe('RouteMap', () => {
     expect([contents.length, frames.length]).toEqual([1, 1]);
   });
 
-  it('shows a moved stop', async () => {
+  test('shows a moved stop', async () => {
     const { contents } = await renderMap(createRouteMap());
 
     screen.rerender(createRouteMap(buildDocument([LISBON, MADRID]).journey));
@@ -64,7 +64,7 @@ describe('RouteMap', () => {
     expect(coordinates).toEqual([MADRID.lon, MADRID.lat]);
   });
 
-  it('disposes its sprites when it unmounts', async () => {
+  test('disposes its sprites when it unmounts', async () => {
     const { contents } = await renderMap(createRouteMap());
     const disposeSprite = jest.spyOn(contents[0]!.sprites.get('number:1')!, 'dispose');
 
@@ -73,7 +73,7 @@ describe('RouteMap', () => {
     expect(disposeSprite).toHaveBeenCalledTimes(1);
   });
 
-  it('replaces the numbers with photos once they load', async () => {
+  test('replaces the numbers with photos once they load', async () => {
     const { contents } = await renderMap(createRouteMap(undefined, { markerStyle: 'images' }));
 
     const listSpriteIds = () =>
@@ -83,7 +83,7 @@ describe('RouteMap', () => {
     );
   });
 
-  it('loads each marker photo from the library once for several maps', async () => {
+  test('loads each marker photo from the library once for several maps', async () => {
     const routeMap = createRouteMap(undefined, { markerStyle: 'images' });
     const { loadJpeg } = await renderMap(routeMap);
 
@@ -106,7 +106,7 @@ describe('PinMap', () => {
     return <PinMap pin={pin} focus={focus} theme="light" padding={PADDING} onPress={jest.fn()} />;
   }
 
-  it('moves the pin without moving the camera', async () => {
+  test('moves the pin without moving the camera', async () => {
     const { contents, frames } = await renderMap(createPinMap(null));
 
     screen.rerender(createPinMap(PORTO));
@@ -116,7 +116,7 @@ describe('PinMap', () => {
     expect(frames).toHaveLength(1);
   });
 
-  it('fits a new focus the short way across the antimeridian', async () => {
+  test('fits a new focus the short way across the antimeridian', async () => {
     const { frames } = await renderMap(createPinMap(null));
 
     const focus = [178, -172].map((lon) => ({ lon, lat: -16 }));
@@ -125,7 +125,7 @@ describe('PinMap', () => {
     expect(frames.at(-1)!.camera.lon).toBeCloseTo(183);
   });
 
-  it('zooms with buttons', async () => {
+  test('zooms with buttons', async () => {
     const { zoomSteps } = await renderMap(createPinMap(LISBON));
 
     fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));

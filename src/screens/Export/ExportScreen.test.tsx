@@ -33,19 +33,19 @@ async function renderRendering() {
 }
 
 describe('the settings', () => {
-  it('state the length and the size', async () => {
+  test('state the length and the size', async () => {
     await renderExport();
 
     expect(screen.getByText(/^0:10 long, about 13 MB/)).toBeOnTheScreen();
   });
 
-  it('preselect the last orientation', async () => {
+  test('preselect the last orientation', async () => {
     await renderExport(buildDocument(undefined, { lastExportOrientation: 'horizontal' }));
 
     expect(screen.getByRole('radio', { name: 'Horizontal' })).toBeChecked();
   });
 
-  it('preselect horizontal when the phone is held sideways', async () => {
+  test('preselect horizontal when the phone is held sideways', async () => {
     await renderExport(buildDocument(undefined, { lastExportOrientation: 'vertical' }));
     const window = Dimensions.get('window');
 
@@ -56,7 +56,7 @@ describe('the settings', () => {
     expect(isPreselected).not.toBeNull();
   });
 
-  it('disable 60 fps where the encoder lacks it', async () => {
+  test('disable 60 fps where the encoder lacks it', async () => {
     const app = await renderTimeline(buildDocument());
     app.videoEncoder.maxFrameRate.setValue(30);
 
@@ -65,7 +65,7 @@ describe('the settings', () => {
     expect(await screen.findByRole('radio', { name: /60 fps/, disabled: true })).toBeOnTheScreen();
   });
 
-  it('keep the maps for offline use', async () => {
+  test('keep the maps for offline use', async () => {
     const app = await renderExport();
 
     await pressControl('Keep maps for offline use', 'switch');
@@ -76,7 +76,7 @@ describe('the settings', () => {
 });
 
 describe('a running job', () => {
-  it('is cancelled without a file by Cancel', async () => {
+  test('is cancelled without a file by Cancel', async () => {
     const app = await renderRendering();
 
     await pressControl('Cancel');
@@ -86,7 +86,7 @@ describe('a running job', () => {
     expect(app.exportFiles.files.size).toBe(0);
   });
 
-  it('is cancelled by leaving, after a question', async () => {
+  test('is cancelled by leaving, after a question', async () => {
     const app = await renderRendering();
 
     await pressControl('Back');
@@ -98,7 +98,7 @@ describe('a running job', () => {
     expect(screen.queryByText('Making your reel')).toBeNull();
   });
 
-  it('offers Retry after the app was in the background', async () => {
+  test('offers Retry after the app was in the background', async () => {
     const app = await renderRendering();
     await act(async () => app.device.isForeground.setValue(false));
     await screen.findByText('The export was interrupted');
@@ -110,7 +110,7 @@ describe('a running job', () => {
     expect(await findDoneHeading()).toBeOnTheScreen();
   });
 
-  it('warns about missing tiles, and can export anyway', async () => {
+  test('warns about missing tiles, and can export anyway', async () => {
     const app = await renderExport();
     app.tileSource.setFailure('offline');
     await pressControl('Export video');
@@ -123,7 +123,7 @@ describe('a running job', () => {
 });
 
 describe('a finished video', () => {
-  it('is saved to Photos at 1080 × 1920', async () => {
+  test('is saved to Photos at 1080 × 1920', async () => {
     const app = await renderDone(buildDocument([LISBON, PORTO, MADRID]));
 
     await pressControl('Save to Photos');
@@ -134,7 +134,7 @@ describe('a finished video', () => {
     expect(app.photoLibrary.calls).toContainEqual({ method: 'saveVideo', fileUri: outputUri });
   });
 
-  it('offers Open Settings when saving is denied', async () => {
+  test('offers Open Settings when saving is denied', async () => {
     const app = await renderDone();
     await act(async () => app.photoLibrary.setState({ saveResult: 'denied' }));
 
@@ -144,7 +144,7 @@ describe('a finished video', () => {
     expect(app.device.calls).toContainEqual({ method: 'openSettings' });
   });
 
-  it.each([
+  test.each([
     ['Save to Photos', 'photoLibrary', /couldn’t save the video/],
     ['Share', 'exportFiles', /couldn’t share the video/],
   ] as const)('reports a failure of %s', async (buttonName, serviceName, expectedMessage) => {
@@ -156,7 +156,7 @@ describe('a finished video', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('lists a deleted photo', async () => {
+  test('lists a deleted photo', async () => {
     const app = await renderExport();
     await act(async () => app.photoLibrary.deleteAssets(['asset://photo-1-0']));
 
@@ -166,7 +166,7 @@ describe('a finished video', () => {
     expect(screen.getByText(/left out: 1 photo from Porto/)).toBeOnTheScreen();
   });
 
-  it('is not discarded without a question', async () => {
+  test('is not discarded without a question', async () => {
     await renderDone();
 
     await pressControl('Back');
@@ -174,7 +174,7 @@ describe('a finished video', () => {
     expect(await screen.findByText('Discard this video?')).toBeOnTheScreen();
   });
 
-  it('leads to the other orientation once it is shared', async () => {
+  test('leads to the other orientation once it is shared', async () => {
     await renderDone();
     await pressControl('Share');
 

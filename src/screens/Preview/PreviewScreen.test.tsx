@@ -52,7 +52,7 @@ jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }
 beforeEach(() => setWindowSize(390, 844));
 
 describe('playback', () => {
-  it('moves the camera each frame without rendering the map', async () => {
+  test('moves the camera each frame without rendering the map', async () => {
     const { map } = await renderPreview();
     const renderCount = map.renders.length;
     const frameCount = map.frames.length;
@@ -63,7 +63,7 @@ describe('playback', () => {
     expect(map.renders).toHaveLength(renderCount);
   });
 
-  it('pauses at a tap on the picture', async () => {
+  test('pauses at a tap on the picture', async () => {
     const { map } = await renderPreview();
 
     fireEvent.press(screen.getByTestId('preview-stage'));
@@ -74,7 +74,7 @@ describe('playback', () => {
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
-  it('offers to play again at the end, from the start', async () => {
+  test('offers to play again at the end, from the start', async () => {
     await renderPreview();
     await advanceTime(SCHEDULE.durationSeconds + 1);
 
@@ -83,7 +83,7 @@ describe('playback', () => {
     expect(getPositionText()).toMatch(/^0:00 of/);
   });
 
-  it('pauses in the background and lets the screen sleep', async () => {
+  test('pauses in the background and lets the screen sleep', async () => {
     const { device } = await renderPreview();
     expect(device.isKeptAwake.getValue()).toBe(true);
 
@@ -93,7 +93,7 @@ describe('playback', () => {
     expect(device.isKeptAwake.getValue()).toBe(false);
   });
 
-  it('pauses behind the export screen', async () => {
+  test('pauses behind the export screen', async () => {
     const { map } = await renderPreview();
 
     await pressControl('Export');
@@ -103,7 +103,7 @@ describe('playback', () => {
     expect(map.frames).toHaveLength(frameCount);
   });
 
-  it('plays although no photo loads', async () => {
+  test('plays although no photo loads', async () => {
     await renderPreview(DOCUMENT, ({ photoLibrary }) => {
       photoLibrary.loadJpeg = () => new Promise(() => {});
     });
@@ -113,7 +113,7 @@ describe('playback', () => {
     expect(getPositionText()).toContain('Lisbon: Custard tarts at dawn');
   });
 
-  it('loads only the next few photos of a long trip', async () => {
+  test('loads only the next few photos of a long trip', async () => {
     const stops = [LISBON, PORTO, MADRID].map((stop) => ({ ...stop, photoCount: 4 }));
     const coverPhotoCount = 3;
     let loadJpeg: jest.SpyInstance | undefined;
@@ -127,13 +127,13 @@ describe('playback', () => {
 });
 
 describe('the scrubber', () => {
-  it('has a tick for each stop', async () => {
+  test('has a tick for each stop', async () => {
     await renderPreview();
 
     expect(screen.getAllByTestId('stop-tick')).toHaveLength(2);
   });
 
-  it('shows the frame that a drag ends on', async () => {
+  test('shows the frame that a drag ends on', async () => {
     const { map } = await renderPreview();
     await pressControl('Pause');
 
@@ -148,7 +148,7 @@ describe('the scrubber', () => {
     expect(map.frames.at(-1)).toEqual(getFrameState(SCHEDULE, SCHEDULE.durationSeconds).map);
   });
 
-  it('steps between stops for a screen reader', async () => {
+  test('steps between stops for a screen reader', async () => {
     await renderPreview();
     const positionTexts = [];
 
@@ -163,7 +163,7 @@ describe('the scrubber', () => {
 });
 
 describe('rotation', () => {
-  it('changes to the horizontal framing at the same time in the video', async () => {
+  test('changes to the horizontal framing at the same time in the video', async () => {
     const { map } = await renderPreview();
     await stepScrubber('increment');
     const positionText = getPositionText();
@@ -177,7 +177,7 @@ describe('rotation', () => {
     expect(getPositionText()).toBe(positionText);
   });
 
-  it('changes no data', async () => {
+  test('changes no data', async () => {
     const { loadDocument } = await renderPreview();
     const document = await loadDocument();
 
@@ -189,7 +189,7 @@ describe('rotation', () => {
 });
 
 describe('pending lookups', () => {
-  it('picks up a name without rebuilding the map', async () => {
+  test('picks up a name without rebuilding the map', async () => {
     const document = buildDocument([{ ...LISBON, nameSource: 'pending' }, PORTO]);
     const { geocoder, map } = await renderPreview(document, (app) => app.geocoder.suspendCalls());
     await stepScrubber('increment');
@@ -200,7 +200,7 @@ describe('pending lookups', () => {
     expect(map.contents).toHaveLength(1);
   });
 
-  it('picks up a road and keeps playing', async () => {
+  test('picks up a road and keeps playing', async () => {
     const leg = { drawMode: 'road', routeStatus: 'pending' } as const;
     const document = buildDocument([LISBON, { ...PORTO, leg }]);
     const { router, map } = await renderPreview(document, (app) => app.router.suspendCalls());
@@ -213,14 +213,14 @@ describe('pending lookups', () => {
   });
 });
 
-it('disables Export with its reason below two stops', async () => {
+test('disables Export with its reason below two stops', async () => {
   await renderPreview(buildDocument([LISBON]));
 
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
   expect(screen.getByText('Add a second stop to export')).toBeOnTheScreen();
 });
 
-it('explains a preview whose fonts do not load', async () => {
+test('explains a preview whose fonts do not load', async () => {
   const app = await prepareApp({ documents: [DOCUMENT] });
   app.graphics.loadFonts = () => Promise.reject(new Error('The font file is unreadable'));
   await app.startApp();

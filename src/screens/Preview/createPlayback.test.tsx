@@ -21,7 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('createPlayback', () => {
-  it('holds the clock while scrubbing and resumes from the new time', () => {
+  test('holds the clock while scrubbing and resumes from the new time', () => {
     const playback = startPlayback();
     const { seek, setScrubbing } = playback.getState();
 
@@ -34,7 +34,7 @@ describe('createPlayback', () => {
     expect(playback.getState().timeSeconds).toBeCloseTo(6, 1);
   });
 
-  it('publishes one time for a burst of seeks', () => {
+  test('publishes one time for a burst of seeks', () => {
     const playback = createPlayback(10);
     const times: number[] = [];
     playback.subscribe(({ timeSeconds }) => times.push(timeSeconds));
@@ -45,7 +45,7 @@ describe('createPlayback', () => {
     expect(times).toEqual([3]);
   });
 
-  it('does not count the time spent paused', () => {
+  test('does not count the time spent paused', () => {
     const playback = startPlayback();
     jest.advanceTimersByTime(1000);
 
@@ -57,7 +57,7 @@ describe('createPlayback', () => {
     expect(playback.getState().timeSeconds).toBeCloseTo(1, 1);
   });
 
-  it('requests no frame once it has ended', () => {
+  test('requests no frame once it has ended', () => {
     startPlayback(1);
 
     jest.advanceTimersByTime(1100);
@@ -65,7 +65,7 @@ describe('createPlayback', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it('keeps the time inside a duration that shrinks', () => {
+  test('keeps the time inside a duration that shrinks', () => {
     const playback = startPlayback();
     jest.advanceTimersByTime(9000);
 
@@ -74,7 +74,7 @@ describe('createPlayback', () => {
     expect(playback.getState().timeSeconds).toBe(8);
   });
 
-  it('renders the controls for each second, not for each frame', () => {
+  test('renders the controls for each second, not for each frame', () => {
     const document = buildDocument();
     const playback = startPlayback();
     const onRender = jest.fn();

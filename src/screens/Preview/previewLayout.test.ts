@@ -11,11 +11,11 @@ describe.each([
 ])('getPreviewLayout on %s', (_name, width, height, insets, expectedAspectRatio) => {
   const { stage, toolbar, controls } = getPreviewLayout({ width, height }, insets);
 
-  it('gives the stage the aspect ratio of the export', () => {
+  test('gives the stage the aspect ratio of the export', () => {
     expect(stage.width / stage.height).toBeCloseTo(expectedAspectRatio, 6);
   });
 
-  it('keeps every part inside the safe area', () => {
+  test('keeps every part inside the safe area', () => {
     for (const part of [stage, toolbar, controls]) {
       expect(Math.round(part.x)).toBeGreaterThanOrEqual(insets.left);
       expect(Math.round(part.y)).toBeGreaterThanOrEqual(insets.top);

@@ -28,25 +28,25 @@ async function findStop(stopNumber: number, placeName: string) {
 }
 
 describe('contents', () => {
-  it('shows a stop with its name, date, caption and the count of further photos', async () => {
+  test('shows a stop with its name, date, caption and the count of further photos', async () => {
     await renderTimeline(buildThreeStops());
 
     expect(await findStop(1, 'Lisbon')).toHaveTextContent(/Lisbon.*11 Jun.*\+2.*Custard tarts/);
   });
 
-  it('shows the stop count, the distance and the video length', async () => {
+  test('shows the stop count, the distance and the video length', async () => {
     await renderTimeline(buildDocument());
 
     expect(screen.getByText('2 stops · 274 km · 0:10 video')).toBeOnTheScreen();
   });
 
-  it('says when the video is condensed', async () => {
+  test('says when the video is condensed', async () => {
     await renderTimeline(buildManyStops(40, 2));
 
     expect(screen.getByText(/Condensed to fit 90 seconds/)).toBeOnTheScreen();
   });
 
-  it('offers a new stop before, between and after the stops', async () => {
+  test('offers a new stop before, between and after the stops', async () => {
     await renderTimeline(buildDocument());
 
     for (const name of ['where you started', 'a stop between 1 and 2', 'where you went next']) {
@@ -56,21 +56,21 @@ describe('contents', () => {
 });
 
 describe('limits', () => {
-  it('disables Export at one stop, with the reason', async () => {
+  test('disables Export at one stop, with the reason', async () => {
     await renderTimeline(buildManyStops(1, 1));
 
     expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
     expect(screen.getByText(/needs at least 2 stops/)).toBeOnTheScreen();
   });
 
-  it('asks for a first stop and disables Preview at no stops', async () => {
+  test('asks for a first stop and disables Preview at no stops', async () => {
     await renderTimeline(buildDocument([]));
 
     expect(screen.getByRole('button', { name: 'Add your first stop' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
   });
 
-  it('explains the stop limit instead of opening the editor', async () => {
+  test('explains the stop limit instead of opening the editor', async () => {
     await renderTimeline(buildManyStops(100, 1));
 
     await pressControl('Add where you started');
@@ -79,7 +79,7 @@ describe('limits', () => {
     expect(screen.getAllByText(LIMIT_MESSAGES.stops)).toHaveLength(2);
   });
 
-  it('explains the photo limit instead of opening the picker', async () => {
+  test('explains the photo limit instead of opening the picker', async () => {
     await renderTimeline(buildManyStops(2, 100));
 
     await pressControl('More options');
@@ -90,7 +90,7 @@ describe('limits', () => {
 });
 
 describe('stop menu', () => {
-  it.each([
+  test.each([
     ['Move up', ['Porto', 'Lisbon', 'Madrid']],
     ['Move down', ['Lisbon', 'Madrid', 'Porto']],
     ['Delete stop', ['Lisbon', 'Madrid']],
@@ -105,7 +105,7 @@ describe('stop menu', () => {
     expect(stops.map((stop) => stop.placeName)).toEqual(expectedNames);
   });
 
-  it('merges a stop with the next one', async () => {
+  test('merges a stop with the next one', async () => {
     await renderTimeline(buildThreeStops());
 
     await pressControl('Options for Lisbon');
@@ -114,7 +114,7 @@ describe('stop menu', () => {
     expect(await screen.findByRole('button', { name: /^Stop 1: .*7 photos/ })).toBeOnTheScreen();
   });
 
-  it('offers no move above the first stop', async () => {
+  test('offers no move above the first stop', async () => {
     await renderTimeline(buildThreeStops());
 
     await pressControl('Options for Lisbon');
@@ -123,7 +123,7 @@ describe('stop menu', () => {
     expect(screen.queryByRole('button', { name: /^Move up/ })).toBeNull();
   });
 
-  it.each(['Undo', 'Undo last change'])('restores a deleted stop with %s', async (buttonName) => {
+  test.each(['Undo', 'Undo last change'])('restores a deleted stop with %s', async (buttonName) => {
     await renderTimeline(buildThreeStops());
     await pressControl('Options for Porto');
     await pressControl(/^Delete stop/);
@@ -135,7 +135,7 @@ describe('stop menu', () => {
 });
 
 describe('reel menu', () => {
-  it('renames the reel', async () => {
+  test('renames the reel', async () => {
     await renderTimeline(buildDocument());
 
     await pressControl('More options');
@@ -146,7 +146,7 @@ describe('reel menu', () => {
     expect(await screen.findByRole('heading', { name: 'Summer' })).toBeOnTheScreen();
   });
 
-  it('regroups the stops at the chosen level', async () => {
+  test('regroups the stops at the chosen level', async () => {
     const app = await renderTimeline(buildManyStops(3, 1));
 
     await pressControl('More options');
@@ -165,14 +165,14 @@ describe('photo warnings', () => {
     return app;
   }
 
-  it('lists a deleted photo under its stop', async () => {
+  test('lists a deleted photo under its stop', async () => {
     await renderWithMissingPhoto();
 
     expect(await screen.findByText('1 photo missing')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /missing photos from Lisbon/ })).toBeOnTheScreen();
   });
 
-  it('removes only the missing photos of a stop', async () => {
+  test('removes only the missing photos of a stop', async () => {
     await renderWithMissingPhoto();
 
     await pressControl('Remove missing photos from Lisbon');
@@ -180,7 +180,7 @@ describe('photo warnings', () => {
     expect(await screen.findByRole('button', { name: /^Stop 1: .*5 photos/ })).toBeOnTheScreen();
   });
 
-  it('opens the settings when photo access is denied', async () => {
+  test('opens the settings when photo access is denied', async () => {
     const app = await renderTimeline(buildDocument(), { library: { permission: 'denied' } });
 
     await pressControl('Open Settings');
@@ -188,7 +188,7 @@ describe('photo warnings', () => {
     expect(app.device.calls).toContainEqual({ method: 'openSettings' });
   });
 
-  it('removes the access warning once access is granted', async () => {
+  test('removes the access warning once access is granted', async () => {
     await renderTimeline(buildDocument(), { library: { permission: 'notAsked' } });
 
     await pressControl('Allow access');

@@ -9,7 +9,7 @@ import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
 import { encodeSolidImage } from '../../../test/graphics/encodeSolidImage';
 import { createScene } from './createScene';
 
-it('holds less than 150 MB of decoded images throughout a long trip', async () => {
+test('holds less than 150 MB of decoded images throughout a long trip', async () => {
   const graphics = await createNodeGraphics();
   const tileBytes = encodeSolidImage(graphics, 1024);
   const photoBytes = encodeSolidImage(graphics, PHOTO_SIZE_PX);

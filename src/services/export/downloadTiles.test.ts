@@ -16,7 +16,7 @@ async function createOptions() {
   return { skia: graphics.skia, tileSource, theme: 'light' as const, tiles: TILES, imageBytes };
 }
 
-it('reports progress up to 1', async () => {
+test('reports progress up to 1', async () => {
   const onProgress = jest.fn();
 
   await downloadTiles({ ...(await createOptions()), tiles: TILES.slice(0, 2), onProgress });
@@ -24,7 +24,7 @@ it('reports progress up to 1', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
-it('downloads a corrupt cached tile again', async () => {
+test('downloads a corrupt cached tile again', async () => {
   const options = await createOptions();
   options.tileSource.cachedTiles.set(LAST_TILE_KEY, CORRUPT_BYTES);
 
@@ -32,14 +32,14 @@ it('downloads a corrupt cached tile again', async () => {
   expect(options.tileSource.cachedTiles.get(LAST_TILE_KEY)).toBe(options.imageBytes);
 });
 
-it('counts a download that is not an image as missing', async () => {
+test('counts a download that is not an image as missing', async () => {
   const tileSource = createFakeTileSource({ drawTile: () => CORRUPT_BYTES });
 
   expect(await downloadTiles({ ...(await createOptions()), tileSource })).toHaveLength(40);
   expect(tileSource.cachedTiles.size).toBe(0);
 });
 
-it('uses only the cache after a run of failures', async () => {
+test('uses only the cache after a run of failures', async () => {
   const options = await createOptions();
   options.tileSource.cachedTiles.set(LAST_TILE_KEY, options.imageBytes);
   options.tileSource.setFailure('timeout');

@@ -18,7 +18,7 @@ function startLoadingFromHangingLibrary(photoCount: number) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('converts one photo at a time', async () => {
+test('converts one photo at a time', async () => {
   const { photoLibrary } = startLoadingFromHangingLibrary(3);
 
   await jest.advanceTimersByTimeAsync(1000);
@@ -26,7 +26,7 @@ it('converts one photo at a time', async () => {
   expect(photoLibrary.calls).toHaveLength(1);
 });
 
-it('omits a photo whose conversion times out', async () => {
+test('omits a photo whose conversion times out', async () => {
   const { result } = startLoadingFromHangingLibrary(1);
 
   await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS);

@@ -16,7 +16,7 @@ function setUp(overrides: Partial<ImageCacheOptions> = {}) {
 }
 
 describe('createImageCache', () => {
-  it('loads a key once for overlapping and repeated requests', async () => {
+  test('loads a key once for overlapping and repeated requests', async () => {
     const { cache, getLoadedKeys } = setUp();
 
     await Promise.all([cache.loadImages(['a']), cache.loadImages(['a'])]);
@@ -26,7 +26,7 @@ describe('createImageCache', () => {
     expect(cache.getImage('a')).not.toBeNull();
   });
 
-  it('disposes the least recently requested image when maxBytes is exceeded', async () => {
+  test('disposes the least recently requested image when maxBytes is exceeded', async () => {
     const { cache, disposedKeys } = setUp();
 
     for (const key of ['a', 'b', 'a', 'c']) await cache.loadImages([key]);
@@ -36,7 +36,7 @@ describe('createImageCache', () => {
     expect(cache.getDecodedBytes()).toBe(2 * IMAGE_BYTES);
   });
 
-  it('keeps every image of the latest request even above maxBytes', async () => {
+  test('keeps every image of the latest request even above maxBytes', async () => {
     const { cache } = setUp();
 
     await cache.loadImages(['a', 'b', 'c']);
@@ -44,7 +44,7 @@ describe('createImageCache', () => {
     expect(cache.getDecodedBytes()).toBe(3 * IMAGE_BYTES);
   });
 
-  it('drops the queued loads of a replaced request', async () => {
+  test('drops the queued loads of a replaced request', async () => {
     const { cache, getLoadedKeys } = setUp({ concurrency: 1 });
 
     await Promise.all([cache.loadImages(['a', 'b', 'c']), cache.loadImages(['d'])]);
@@ -52,7 +52,7 @@ describe('createImageCache', () => {
     expect(getLoadedKeys()).toEqual(['a', 'd']);
   });
 
-  it('loads a dropped key when it is requested again', async () => {
+  test('loads a dropped key when it is requested again', async () => {
     const { cache } = setUp({ concurrency: 1 });
     await Promise.all([cache.loadImages(['a', 'b']), cache.loadImages([])]);
 
@@ -61,7 +61,7 @@ describe('createImageCache', () => {
     expect(cache.getImage('b')).not.toBeNull();
   });
 
-  it('retries a failed key only after a request without it', async () => {
+  test('retries a failed key only after a request without it', async () => {
     const { cache, getLoadedKeys } = setUp();
 
     for (const key of ['missing', 'missing', 'a', 'missing']) await cache.loadImages([key]);
@@ -69,13 +69,13 @@ describe('createImageCache', () => {
     expect(getLoadedKeys()).toEqual(['missing', 'a', 'missing']);
   });
 
-  it('rejects with the error of loadImage', async () => {
+  test('rejects with the error of loadImage', async () => {
     const { cache } = setUp({ loadImage: () => Promise.reject(new Error('unreadable')) });
 
     await expect(cache.loadImages(['a'])).rejects.toThrow('unreadable');
   });
 
-  it('disposes an image that arrives after dispose without reporting it', async () => {
+  test('disposes an image that arrives after dispose without reporting it', async () => {
     const onLoad = jest.fn();
     const { cache, disposedKeys } = setUp({ onLoad });
 

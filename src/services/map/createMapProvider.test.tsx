@@ -49,7 +49,7 @@ function renderMap({ MapView }: MapProvider, props: Partial<MapViewProps> = {}) 
 const isMapboxShown = () => screen.UNSAFE_queryByType(MapboxView) !== null;
 
 describe('with a token', () => {
-  it('applies telemetry only after Mapbox has the token', async () => {
+  test('applies telemetry only after Mapbox has the token', async () => {
     let confirmToken = () => {};
     mapbox.setAccessToken.mockReturnValueOnce(new Promise<void>((done) => (confirmToken = done)));
 
@@ -63,13 +63,13 @@ describe('with a token', () => {
     expect(mapbox.setTelemetryEnabled.mock.calls).toEqual([[false]]);
   });
 
-  it('mounts no Mapbox map before telemetry is applied', () => {
+  test('mounts no Mapbox map before telemetry is applied', () => {
     renderMap(createProvider('pk.test'));
 
     expect(isMapboxShown()).toBe(false);
   });
 
-  it('mounts a Mapbox map after telemetry is applied', async () => {
+  test('mounts a Mapbox map after telemetry is applied', async () => {
     const provider = createProvider('pk.test');
     await provider.setTelemetryEnabled(false);
 
@@ -80,7 +80,7 @@ describe('with a token', () => {
 });
 
 describe('without a token', () => {
-  it('never calls Mapbox', async () => {
+  test('never calls Mapbox', async () => {
     const getPacks = jest.spyOn(NativeModules.RNMBXOfflineModule, 'getPacks');
     const provider = createProvider(null);
 
@@ -95,7 +95,7 @@ describe('without a token', () => {
     expect(isMapboxShown()).toBe(false);
   });
 
-  it.each([
+  test.each([
     [false, 1],
     [true, 0],
   ])('with hasCreditOverlay %s shows %d credit', (hasCreditOverlay, expectedCount) => {
@@ -104,7 +104,7 @@ describe('without a token', () => {
     expect(screen.queryAllByText(CREDIT)).toHaveLength(expectedCount);
   });
 
-  it('reports the location of a tap on a map that was panned', () => {
+  test('reports the location of a tap on a map that was panned', () => {
     const onPress = jest.fn();
     renderMap(createProvider(null), { onPress });
 

@@ -46,7 +46,7 @@ afterEach(() => {
 });
 
 describe('downloads', () => {
-  it('requests the 1024-pixel tile in the style of the theme', async () => {
+  test('requests the 1024-pixel tile in the style of the theme', async () => {
     const download = mockDownload();
 
     await createSource().downloadTile('dark', TILE);
@@ -56,7 +56,7 @@ describe('downloads', () => {
     );
   });
 
-  it('sends no request and credits Natural Earth without a token', async () => {
+  test('sends no request and credits Natural Earth without a token', async () => {
     const download = mockDownload();
     const source = createMapboxTileSource({ accessToken: null });
 
@@ -65,7 +65,7 @@ describe('downloads', () => {
     expect(source.credit).toContain('Natural Earth');
   });
 
-  it('shares one request between concurrent callers', async () => {
+  test('shares one request between concurrent callers', async () => {
     const download = mockDownload();
     const source = createSource();
 
@@ -75,14 +75,14 @@ describe('downloads', () => {
     expect(download).toHaveBeenCalledTimes(1);
   });
 
-  it('resolves to false and leaves no partial file when the download fails', async () => {
+  test('resolves to false and leaves no partial file when the download fails', async () => {
     mockDownload((url) => Promise.reject(new Error(`Status 401 for ${url}`)));
 
     expect(await createSource().downloadTile('light', TILE)).toBe(false);
     expect(listFiles(Paths.cache)).toEqual([]);
   });
 
-  it('aborts a download at the timeout, even if the native call never settles', async () => {
+  test('aborts a download at the timeout, even if the native call never settles', async () => {
     const download = mockHangingDownload();
 
     const result = createSource().downloadTile('light', TILE);
@@ -92,7 +92,7 @@ describe('downloads', () => {
     expect(download.mock.calls[0]![2]!.signal!.aborted).toBe(true);
   });
 
-  it('aborts a shared download only after its last caller aborts', async () => {
+  test('aborts a shared download only after its last caller aborts', async () => {
     const download = mockHangingDownload();
     const source = createSource();
     const controllers = [new AbortController(), new AbortController()];
@@ -111,7 +111,7 @@ describe('downloads', () => {
 });
 
 describe('the cache', () => {
-  it('serves a tile after a restart without a request', async () => {
+  test('serves a tile after a restart without a request', async () => {
     const download = mockDownload();
     await createSource().downloadTile('light', TILE);
     const source = createSource();
@@ -122,7 +122,7 @@ describe('the cache', () => {
     expect(download).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the themes apart', async () => {
+  test('keeps the themes apart', async () => {
     mockDownload();
     const source = createSource();
 
@@ -131,7 +131,7 @@ describe('the cache', () => {
     expect(await source.readTile('dark', TILE)).toBeNull();
   });
 
-  it('does not serve a tile that expires while the app runs', async () => {
+  test('does not serve a tile that expires while the app runs', async () => {
     mockDownload();
     const source = createSource();
     await source.downloadTile('light', TILE);
@@ -141,7 +141,7 @@ describe('the cache', () => {
     expect(await source.readTile('light', TILE)).toBeNull();
   });
 
-  it('evicts the least recently used tile above the size limit', async () => {
+  test('evicts the least recently used tile above the size limit', async () => {
     mockDownload();
     const nativeFilePrototype = Object.getPrototypeOf(File.prototype) as File;
     jest.spyOn(nativeFilePrototype, 'size', 'get').mockReturnValue(MAX_CACHE_BYTES / 2);
@@ -156,7 +156,7 @@ describe('the cache', () => {
     expect(listFiles(Paths.cache)).toHaveLength(2);
   });
 
-  it('downloads a tile again after the system purges the cache', async () => {
+  test('downloads a tile again after the system purges the cache', async () => {
     mockDownload();
     const source = createSource();
     await source.downloadTile('light', TILE);
@@ -167,7 +167,7 @@ describe('the cache', () => {
     expect(await source.readTile('light', TILE)).not.toBeNull();
   });
 
-  it('deletes the partial file of a killed app, but not during start-up', async () => {
+  test('deletes the partial file of a killed app, but not during start-up', async () => {
     mockHangingDownload();
     void createSource().downloadTile('light', TILE);
     await jest.advanceTimersByTimeAsync(0);
@@ -191,13 +191,13 @@ describe('retained tiles', () => {
     return source;
   }
 
-  it('survive a purge of the cache and a restart', async () => {
+  test('survive a purge of the cache and a restart', async () => {
     await retainTile('project-1');
 
     expect(await createSource().readTile('light', TILE)).not.toBeNull();
   });
 
-  it('are replaced by the next tiles of the same project', async () => {
+  test('are replaced by the next tiles of the same project', async () => {
     const source = await retainTile('project-1');
 
     await source.retainTiles('project-1', 'light', [OTHER_TILE]);
@@ -205,7 +205,7 @@ describe('retained tiles', () => {
     expect(listFiles(Paths.document)).toEqual([]);
   });
 
-  it('stay for one project when another releases them', async () => {
+  test('stay for one project when another releases them', async () => {
     const source = await retainTile('project-1', 'project-2');
 
     await source.releaseTiles('project-1');
@@ -214,7 +214,7 @@ describe('retained tiles', () => {
     expect(listFiles(Paths.document)).toHaveLength(1);
   });
 
-  it('are deleted everywhere by deleteTile', async () => {
+  test('are deleted everywhere by deleteTile', async () => {
     const source = await retainTile('project-1', 'project-2');
 
     await source.deleteTile('light', TILE);
@@ -222,7 +222,7 @@ describe('retained tiles', () => {
     expect(listFiles(Paths.document)).toEqual([]);
   });
 
-  it('are deleted 30 days after their download, not after their copy', async () => {
+  test('are deleted 30 days after their download, not after their copy', async () => {
     const source = await retainTile('project-1');
     jest.setSystemTime(Date.now() + MAX_TILE_AGE_MS - 1);
     await source.retainTiles('project-2', 'light', [TILE]);

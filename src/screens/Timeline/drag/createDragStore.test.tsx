@@ -46,7 +46,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('drops a stop into the gap under the pointer, with a haptic', () => {
+test('drops a stop into the gap under the pointer, with a haptic', () => {
   const drag = createDrag();
   drag.startDrag(STOP, 250);
 
@@ -57,7 +57,7 @@ it('drops a stop into the gap under the pointer, with a haptic', () => {
   expect(drag.playHaptic).toHaveBeenLastCalledWith('drop');
 });
 
-it('adds the scroll offset to find the row under photos', () => {
+test('adds the scroll offset to find the row under photos', () => {
   const drag = createDrag(1000);
   drag.startDrag(PHOTOS, 750);
 
@@ -67,7 +67,7 @@ it('adds the scroll offset to find the row under photos', () => {
   expect(drag.onDrop.mock.calls).toEqual([[PHOTOS, 13]]);
 });
 
-it('drops at the release point even if another touch moves before the next frame', () => {
+test('drops at the release point even if another touch moves before the next frame', () => {
   const drag = createDrag();
   drag.startDrag(STOP, 250);
   drag.holdAt(510);
@@ -78,7 +78,7 @@ it('drops at the release point even if another touch moves before the next frame
   expect(drag.onDrop.mock.calls).toEqual([[STOP, 5]]);
 });
 
-it('drops nothing when the system cancels the gesture', () => {
+test('drops nothing when the system cancels the gesture', () => {
   const drag = createDrag();
   drag.startDrag(STOP, 250);
 
@@ -88,7 +88,7 @@ it('drops nothing when the system cancels the gesture', () => {
   expect(drag.onDrop).not.toHaveBeenCalled();
 });
 
-it('drops nothing when photos return to the tray', () => {
+test('drops nothing when photos return to the tray', () => {
   const drag = createDrag();
   drag.startDrag(PHOTOS, 750);
 
@@ -99,7 +99,7 @@ it('drops nothing when photos return to the tray', () => {
   expect(drag.onDrop).not.toHaveBeenCalled();
 });
 
-it('scrolls down while the pointer stays at the bottom edge', () => {
+test('scrolls down while the pointer stays at the bottom edge', () => {
   const drag = createDrag();
   drag.startDrag(STOP, 250);
 
@@ -108,7 +108,7 @@ it('scrolls down while the pointer stays at the bottom edge', () => {
   expect(drag.list.getScrollOffset()).toBeGreaterThan(3 * ROW_HEIGHT);
 });
 
-it('scrolls up no further than the start of the list', () => {
+test('scrolls up no further than the start of the list', () => {
   const drag = createDrag(300);
   drag.startDrag(STOP, 250);
 
@@ -117,7 +117,7 @@ it('scrolls up no further than the start of the list', () => {
   expect(drag.list.getScrollOffset()).toBe(0);
 });
 
-it('does not scroll when photos only cross the bottom edge', () => {
+test('does not scroll when photos only cross the bottom edge', () => {
   const drag = createDrag();
   drag.startDrag(PHOTOS, 750);
 
@@ -128,7 +128,7 @@ it('does not scroll when photos only cross the bottom edge', () => {
   expect(drag.list.getScrollOffset()).toBe(0);
 });
 
-it('requests no frame after the drag ends', () => {
+test('requests no frame after the drag ends', () => {
   const drag = createDrag();
   drag.startDrag(STOP, 250);
 

@@ -18,7 +18,7 @@ function findChip(label: RegExp) {
   return screen.findByLabelText(label, { includeHiddenElements: true });
 }
 
-it('saves the chosen vehicle', async () => {
+test('saves the chosen vehicle', async () => {
   const app = await openLegSheet();
 
   await pressControl('Bus', 'radio');
@@ -27,7 +27,7 @@ it('saves the chosen vehicle', async () => {
   expect((await app.loadDocument()).journey.legs[0]?.vehicle).toBe('bus');
 });
 
-it.each(VEHICLES.filter((vehicle) => !canFollowRoads(vehicle)))(
+test.each(VEHICLES.filter((vehicle) => !canFollowRoads(vehicle)))(
   'disables the road for a %s, with the reason',
   async (vehicle) => {
     await openLegSheet();
@@ -39,7 +39,7 @@ it.each(VEHICLES.filter((vehicle) => !canFollowRoads(vehicle)))(
   },
 );
 
-it('shows the route as pending until the router answers', async () => {
+test('shows the route as pending until the router answers', async () => {
   const { router } = await openLegSheet();
   router.suspendCalls();
 
@@ -50,7 +50,7 @@ it('shows the route as pending until the router answers', async () => {
   expect(await findChip(/^Leg 1: Car, Road ·/)).toBeOnTheScreen();
 });
 
-it.each<[RouteFailure, RegExp]>([
+test.each<[RouteFailure, RegExp]>([
   ['offline', /You’re offline/],
   ['timeout', /took too long/],
   ['noRoute', /couldn’t find a road/],
@@ -65,7 +65,7 @@ it.each<[RouteFailure, RegExp]>([
   expect(await findChip(/^Leg 1: Car, Straight .*warning/)).toBeOnTheScreen();
 });
 
-it('finds the road on Retry', async () => {
+test('finds the road on Retry', async () => {
   const { router } = await openLegSheet();
   router.setFailure('timeout');
   await pressControl('Along roads', 'radio');

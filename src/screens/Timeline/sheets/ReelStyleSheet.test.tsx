@@ -12,7 +12,7 @@ async function openStyleSheet(projectOverrides: Partial<Project> = {}) {
     waitFor(async () => expect((await app.loadDocument()).project).toMatchObject(expectedValues));
 }
 
-it('saves the marker style', async () => {
+test('saves the marker style', async () => {
   const expectProject = await openStyleSheet();
 
   await pressControl('Icons', 'radio');
@@ -20,7 +20,7 @@ it('saves the marker style', async () => {
   await expectProject({ markerStyle: 'icons' });
 });
 
-it('saves the map theme', async () => {
+test('saves the map theme', async () => {
   const expectProject = await openStyleSheet();
 
   await pressControl('Dark', 'radio');
@@ -28,7 +28,7 @@ it('saves the map theme', async () => {
   await expectProject({ mapTheme: 'dark' });
 });
 
-it('saves a quick emoji', async () => {
+test('saves a quick emoji', async () => {
   const expectProject = await openStyleSheet();
 
   await pressControl('Emoji', 'radio');
@@ -37,7 +37,7 @@ it('saves a quick emoji', async () => {
   await expectProject({ markerStyle: 'emoji', emoji: '🌊' });
 });
 
-it('saves an emoji found by a search of the full picker', async () => {
+test('saves an emoji found by a search of the full picker', async () => {
   const expectProject = await openStyleSheet({ markerStyle: 'emoji' });
 
   await pressControl('More emoji');
@@ -47,7 +47,7 @@ it('saves an emoji found by a search of the full picker', async () => {
   await expectProject({ emoji: '🇵🇹' });
 });
 
-it('keeps the emoji while another style is chosen', async () => {
+test('keeps the emoji while another style is chosen', async () => {
   const expectProject = await openStyleSheet({ markerStyle: 'emoji', emoji: '🚋' });
 
   await pressControl('Images', 'radio');

@@ -31,13 +31,13 @@ function recordRowRenders() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('mounts only the rows near the viewport', async () => {
+test('mounts only the rows near the viewport', async () => {
   await renderFullTimeline();
 
   expect(screen.getAllByRole('button', { name: /^Stop \d+:/ }).length).toBeLessThan(20);
 });
 
-it('renders one row when a name arrives', async () => {
+test('renders one row when a name arrives', async () => {
   const app = await renderFullTimeline({ nameSource: 'pending', city: null });
   const listRenderedStopIds = recordRowRenders();
 
@@ -47,7 +47,7 @@ it('renders one row when a name arrives', async () => {
   expect(listRenderedStopIds()).toEqual(['stop-3']);
 });
 
-it('renders one row when a route arrives', async () => {
+test('renders one row when a route arrives', async () => {
   const app = await renderFullTimeline({ leg: { drawMode: 'road', routeStatus: 'pending' } });
   const listRenderedStopIds = recordRowRenders();
 
@@ -57,7 +57,7 @@ it('renders one row when a route arrives', async () => {
   expect(listRenderedStopIds()).toEqual(['stop-2']);
 });
 
-it('renders a moved stop and its neighbours only', async () => {
+test('renders a moved stop and its neighbours only', async () => {
   await renderFullTimeline();
   const listRenderedStopIds = recordRowRenders();
 

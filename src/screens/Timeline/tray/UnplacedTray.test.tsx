@@ -20,7 +20,7 @@ async function renderUnplacedPhotos(takenAt: number | null = null) {
   return { ...app, listPhotoIds };
 }
 
-it('moves the selected photos to the chosen stop', async () => {
+test('moves the selected photos to the chosen stop', async () => {
   const app = await renderUnplacedPhotos();
 
   await pressControl('Unplaced photo 1', 'checkbox');
@@ -32,7 +32,7 @@ it('moves the selected photos to the chosen stop', async () => {
   expect(await app.listPhotoIds('stop-1')).toEqual(['photo-1-0', 'a', 'c']);
 });
 
-it('removes the selected photos from the reel', async () => {
+test('removes the selected photos from the reel', async () => {
   const app = await renderUnplacedPhotos();
 
   await pressControl('Unplaced photo 2', 'checkbox');
@@ -42,7 +42,7 @@ it('removes the selected photos from the reel', async () => {
   expect(await app.listPhotoIds(null)).toEqual(['a', 'c']);
 });
 
-it('hides the tray once it is empty', async () => {
+test('hides the tray once it is empty', async () => {
   await renderUnplacedPhotos();
 
   await pressControl('Unplaced · 3');
@@ -53,7 +53,7 @@ it('hides the tray once it is empty', async () => {
 });
 
 describe('the suggestion to place photos by time', () => {
-  it('places them with one tap', async () => {
+  test('places them with one tap', async () => {
     const app = await renderUnplacedPhotos(TRIP_START);
 
     await pressControl('Place them');
@@ -62,7 +62,7 @@ describe('the suggestion to place photos by time', () => {
     expect(await app.listPhotoIds('stop-0')).toEqual(['photo-0-0', 'a', 'b', 'c']);
   });
 
-  it('can be undone', async () => {
+  test('can be undone', async () => {
     await renderUnplacedPhotos(TRIP_START);
     await pressControl('Place them');
 
@@ -71,7 +71,7 @@ describe('the suggestion to place photos by time', () => {
     expect(await screen.findByRole('button', { name: 'Unplaced · 3' })).toBeOnTheScreen();
   });
 
-  it('stays dismissed after a restart', async () => {
+  test('stays dismissed after a restart', async () => {
     const app = await renderUnplacedPhotos(TRIP_START);
     await pressControl(/^Dismiss/);
     await waitFor(() => expect(screen.queryByText('Place them')).toBeNull());

@@ -64,7 +64,7 @@ function createTileSource() {
 }
 
 describe('tiles', () => {
-  it('draws plain land at once and the tile when it arrives', async () => {
+  test('draws plain land at once and the tile when it arrives', async () => {
     const { painter, scene, readCentreColor } = setUp();
 
     painter.setScene(scene);
@@ -74,7 +74,7 @@ describe('tiles', () => {
     expect(readCentreColor()).toBe(LEVEL_COLORS[8]);
   });
 
-  it('draws a coarser level until the finer one arrives', async () => {
+  test('draws a coarser level until the finer one arrives', async () => {
     const { painter, scene, readCentreColor } = setUp();
     painter.setScene(scene);
     await waitForLoads();
@@ -86,7 +86,7 @@ describe('tiles', () => {
     expect(readCentreColor()).toBe(LEVEL_COLORS[9]);
   });
 
-  it('skips the tiles of frames that a scrub passes over', async () => {
+  test('skips the tiles of frames that a scrub passes over', async () => {
     const { painter, scene, tileSource } = setUp();
     painter.setScene(scene);
 
@@ -96,7 +96,7 @@ describe('tiles', () => {
     expect(tileSource.calls.length).toBeLessThanOrEqual(6);
   });
 
-  it('does not request a failed tile again for each frame', async () => {
+  test('does not request a failed tile again for each frame', async () => {
     const { painter, scene, tileSource } = setUp(createFakeTileSource());
     painter.setScene(scene);
     await waitForLoads();
@@ -108,7 +108,7 @@ describe('tiles', () => {
     expect(tileSource.calls).toHaveLength(requestCount);
   });
 
-  it('deletes a tile that does not decode', async () => {
+  test('deletes a tile that does not decode', async () => {
     const corruptSource = createFakeTileSource({ drawTile: () => Uint8Array.of(1, 2, 3) });
     const { painter, scene } = setUp(corruptSource);
 
@@ -119,7 +119,7 @@ describe('tiles', () => {
     expect(corruptSource.cachedTiles.size).toBe(0);
   });
 
-  it('draws nothing for a tile that arrives after clearScene', async () => {
+  test('draws nothing for a tile that arrives after clearScene', async () => {
     const { painter, scene, pictures } = setUp();
 
     painter.setScene(scene);
@@ -131,7 +131,7 @@ describe('tiles', () => {
 });
 
 describe('the camera', () => {
-  it('stays where the user moved it when only the content changes', () => {
+  test('stays where the user moved it when only the content changes', () => {
     const { painter, scene } = setUp();
     painter.setScene(scene);
     painter.panBy({ x: 20, y: 0 });
@@ -141,7 +141,7 @@ describe('the camera', () => {
     expect(painter.getCoordinates({ x: 70, y: 50 })!.lon).toBeCloseTo(MADRID.lon, 6);
   });
 
-  it('returns to the camera of a new frame', () => {
+  test('returns to the camera of a new frame', () => {
     const { painter, scene } = setUp();
     painter.setScene(scene);
     painter.panBy({ x: 20, y: 0 });
@@ -151,7 +151,7 @@ describe('the camera', () => {
     expect(painter.getCoordinates(CENTRE)!.lon).toBeCloseTo(MADRID.lon, 6);
   });
 
-  it('applies scale and wraps the longitude of a tap beyond the antimeridian', () => {
+  test('applies scale and wraps the longitude of a tap beyond the antimeridian', () => {
     const { painter, scene } = setUp();
     painter.setScene({ ...scene, scale: 0.5, frame: createFrame({ lon: 180, zoom: 1 }) });
 

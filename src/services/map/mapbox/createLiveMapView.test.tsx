@@ -113,7 +113,7 @@ beforeEach(() => {
 });
 
 describe('the Mapbox map', () => {
-  it("uses the export's style in Mercator, with its credit above bottomInset", () => {
+  test("uses the export's style in Mercator, with its credit above bottomInset", () => {
     renderMap({ bottomInset: 40 });
 
     expect(getMapProps()).toMatchObject({
@@ -126,7 +126,7 @@ describe('the Mapbox map', () => {
     });
   });
 
-  it('sets the camera without animation, wrapped and scaled', () => {
+  test('sets the camera without animation, wrapped and scaled', () => {
     renderMap();
 
     const { centerCoordinate, ...stop } = getCameraCalls().at(-1)[1];
@@ -134,7 +134,7 @@ describe('the Mapbox map', () => {
     expect(stop).toEqual({ zoom: 4, mode: 'None', duration: 0 });
   });
 
-  it('sends the camera again once the style has loaded', () => {
+  test('sends the camera again once the style has loaded', () => {
     renderMap();
     const callCount = getCameraCalls().length;
 
@@ -143,7 +143,7 @@ describe('the Mapbox map', () => {
     expect(getCameraCalls()).toHaveLength(callCount + 1);
   });
 
-  it('registers each sprite with its pixel ratio', () => {
+  test('registers each sprite with its pixel ratio', () => {
     renderMap();
 
     expect(screen.UNSAFE_getByType(Images).props.images.marker).toEqual({
@@ -152,7 +152,7 @@ describe('the Mapbox map', () => {
     });
   });
 
-  it('keeps each leg continuous and starts it within −180..180', () => {
+  test('keeps each leg continuous and starts it within −180..180', () => {
     renderMap();
 
     const { shape } = screen.UNSAFE_getAllByType(ShapeSource)[0]!.props;
@@ -165,7 +165,7 @@ describe('the Mapbox map', () => {
     ]);
   });
 
-  it('trims the current leg at the vehicle', () => {
+  test('trims the current leg at the vehicle', () => {
     renderMap().map.showFrame(createFlightFrame(0.25));
 
     expect(getLayerProps('current-leg')).toMatchObject({
@@ -174,7 +174,7 @@ describe('the Mapbox map', () => {
     });
   });
 
-  it('keeps the leg just travelled whole on arrival', () => {
+  test('keeps the leg just travelled whole on arrival', () => {
     renderMap();
 
     expect(getLayerProps('current-leg')).toMatchObject({
@@ -183,7 +183,7 @@ describe('the Mapbox map', () => {
     });
   });
 
-  it('moves the vehicle without a render and without sending the markers again', () => {
+  test('moves the vehicle without a render and without sending the markers again', () => {
     const { map, onRender } = renderMap();
     map.showFrame(createFlightFrame(0.25));
     const markerUpdateCount = listShapes('markers').length;
@@ -199,7 +199,7 @@ describe('the Mapbox map', () => {
     expect(onRender).not.toHaveBeenCalled();
   });
 
-  it('reports a tap with a wrapped longitude', () => {
+  test('reports a tap with a wrapped longitude', () => {
     const onPress = jest.fn();
     renderMap({ onPress });
 
@@ -208,7 +208,7 @@ describe('the Mapbox map', () => {
     expect(onPress).toHaveBeenCalledWith({ lon: -172, lat: -14 });
   });
 
-  it('zooms from the camera that the user moved to', async () => {
+  test('zooms from the camera that the user moved to', async () => {
     NativeModules.RNMBXMapViewModule.getCenter.mockResolvedValue({ center: [10, 50] });
     NativeModules.RNMBXMapViewModule.getZoom.mockResolvedValue({ zoom: 7 });
     const { map } = renderMap();
@@ -223,7 +223,7 @@ describe('the Mapbox map', () => {
 });
 
 describe('the fallback', () => {
-  it('takes over at the current frame when the style does not load in time', () => {
+  test('takes over at the current frame when the style does not load in time', () => {
     const { map, fallback } = renderMap();
     const frame = createFlightFrame(0.5);
     map.showFrame(frame);
@@ -234,7 +234,7 @@ describe('the fallback', () => {
     expect(fallback.frames.at(-1)).toBe(frame);
   });
 
-  it('takes over at once when iOS reports an error before the style has loaded', () => {
+  test('takes over at once when iOS reports an error before the style has loaded', () => {
     const { fallback } = renderMap();
 
     act(() => getMapProps().onMapLoadingError());
@@ -242,7 +242,7 @@ describe('the fallback', () => {
     expect(fallback.contents).toEqual([CONTENT]);
   });
 
-  it('stays unused once the style has loaded, also when a tile fails', () => {
+  test('stays unused once the style has loaded, also when a tile fails', () => {
     const { fallback } = renderMap();
     loadStyle();
 

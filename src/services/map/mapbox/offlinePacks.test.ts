@@ -50,7 +50,7 @@ beforeEach(() => {
 });
 
 describe('saveOfflinePack', () => {
-  it('downloads the style of the theme, with the north-east corner first', async () => {
+  test('downloads the style of the theme, with the north-east corner first', async () => {
     void startSaving();
     await reportProgress('complete');
 
@@ -66,7 +66,7 @@ describe('saveOfflinePack', () => {
     });
   });
 
-  it('replaces the earlier packs of the project', async () => {
+  test('replaces the earlier packs of the project', async () => {
     packNames.add('project-1:0').add('project-1:1');
 
     const result = startSaving();
@@ -76,7 +76,7 @@ describe('saveOfflinePack', () => {
     expect([...packNames]).toEqual(['project-1:0']);
   });
 
-  it('downloads one pack on each side of the antimeridian', async () => {
+  test('downloads one pack on each side of the antimeridian', async () => {
     const result = startSaving({ stopPositions: [[180, -16.8]], legPositions: [] });
     await reportProgress('complete');
     await reportProgress('complete');
@@ -85,7 +85,7 @@ describe('saveOfflinePack', () => {
     expect([...packNames]).toEqual(['project-1:0', 'project-1:1']);
   });
 
-  it('waits for a slow download that makes progress', async () => {
+  test('waits for a slow download that makes progress', async () => {
     const result = startSaving();
     for (const downloadedBytes of [1, 2, 3]) {
       await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS - 1);
@@ -96,7 +96,7 @@ describe('saveOfflinePack', () => {
     expect(await result).toBe('saved');
   });
 
-  it('rejects and deletes the pack when the download stalls', async () => {
+  test('rejects and deletes the pack when the download stalls', async () => {
     const result = startSaving();
     await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 
@@ -104,7 +104,7 @@ describe('saveOfflinePack', () => {
     expect(packNames.size).toBe(0);
   });
 
-  it('rejects without the native message, which can contain the token', async () => {
+  test('rejects without the native message, which can contain the token', async () => {
     const result = startSaving();
     await jest.advanceTimersByTimeAsync(0);
 
@@ -116,7 +116,7 @@ describe('saveOfflinePack', () => {
 });
 
 describe('deleteOfflinePack', () => {
-  it('keeps the packs of other projects', async () => {
+  test('keeps the packs of other projects', async () => {
     packNames.add('project-1:0').add('project-10:0');
 
     await deleteOfflinePack('project-1');
@@ -124,7 +124,7 @@ describe('deleteOfflinePack', () => {
     expect([...packNames]).toEqual(['project-10:0']);
   });
 
-  it('rejects at the timeout when Mapbox does not answer', async () => {
+  test('rejects at the timeout when Mapbox does not answer', async () => {
     manager.getPacks.mockReturnValue(new Promise(() => {}));
 
     const assertion = expect(deleteOfflinePack('project-1')).rejects.toThrow('timed out');

@@ -11,7 +11,7 @@ function listLongitudeRanges({ regions }: ReturnType<typeof planForStops>) {
 }
 
 describe('planOfflineRegions', () => {
-  it.each<[string, Position, Position, number]>([
+  test.each<[string, Position, Position, number]>([
     ['a city', [-9.22, 38.69], [-9.09, 38.77], 14],
     ['a road trip', [-124, 34], [-110, 45], 10],
     ['a long-haul trip', [-74, -34], [140, 52], 5],
@@ -19,7 +19,7 @@ describe('planOfflineRegions', () => {
     expect(planForStops(from, to).maxZoom).toBe(maxZoom);
   });
 
-  it('includes a road that leaves the box of its stops', () => {
+  test('includes a road that leaves the box of its stops', () => {
     const leg: Position[] = [
       [0, 40],
       [5, 41],
@@ -31,7 +31,7 @@ describe('planOfflineRegions', () => {
     expect(listLongitudeRanges(plan)).toEqual([[-0, 5]]);
   });
 
-  it.each([
+  test.each([
     ['eastward', 177, 188],
     ['westward', -172, -183],
   ])('splits an %s crossing of the antimeridian into two boxes', (_name, fromLon, toLon) => {
@@ -41,7 +41,7 @@ describe('planOfflineRegions', () => {
     ]);
   });
 
-  it('covers the world once for a trip that circles it', () => {
+  test('covers the world once for a trip that circles it', () => {
     expect(listLongitudeRanges(planForStops([0, 51], [365, 52]))).toEqual([[-180, 180]]);
   });
 });
