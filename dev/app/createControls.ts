@@ -8,6 +8,7 @@ import type { SampleTripId } from '../sampleLibrary/sampleTrips';
 import { buildSampleDocument } from './buildSampleDocument';
 import type { DatabaseFailure, DevDatabase } from './createDevDatabase';
 import type { Fakes } from './createFakes';
+import { getPendingLoadCount } from './pendingLoads';
 import { repeatAssets } from './repeatAssets';
 
 /** The failures of each service. A service that rejects takes an `Error`. */
@@ -64,6 +65,7 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     listCalls: (name: ServiceName) => services[name].calls,
     listVideoUris: () => [...exportFiles.files.keys()],
     listEncoderSessions: () => videoEncoder.sessions,
+    getPendingLoadCount,
     clearTileCache: () => tileSource.cachedTiles.clear(),
 
     buildSampleDocument: (tripId: SampleTripId) =>

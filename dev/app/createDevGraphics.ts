@@ -7,13 +7,14 @@ import { createSkiaGraphics } from '@/services/graphics/createSkiaGraphics';
 import type { Graphics } from '@/services/graphics/Graphics';
 
 import { fetchPublicFile } from '../publicFiles';
+import { trackLoads } from './pendingLoads';
 
 export function createDevGraphics(): Graphics {
   return createSkiaGraphics({
-    async loadFontBytes(assetModule) {
+    loadFontBytes: trackLoads(async (assetModule: number) => {
       const response = await fetchPublicFile(Asset.fromModule(assetModule).uri);
       return new Uint8Array(await response.arrayBuffer());
-    },
+    }),
     // CanvasKit cannot use the system's fonts.
     fallbackFonts: [
       { family: 'Noto Color Emoji', assetModule: NotoColorEmoji_400Regular },

@@ -15,6 +15,7 @@ import { SAMPLE_PLACES } from '../sampleLibrary/sampleTrips';
 import { createTileRenderer, TILE_CREDIT } from '../tiles/createTileRenderer';
 import { createMp4Writer } from './createMp4Writer';
 import { loadJpeg } from './loadJpeg';
+import { trackLoads } from './pendingLoads';
 
 export type Fakes = Awaited<ReturnType<typeof createFakes>>;
 
@@ -27,7 +28,7 @@ function getBrowserLocale(): Locale {
 
 /** The fakes, connected to the browser: real photos, drawn tiles and a downloadable MP4. */
 export async function createFakes(graphics: Graphics) {
-  const drawTile = createTileRenderer();
+  const drawTile = trackLoads(createTileRenderer());
   const [assets, towns] = await Promise.all([
     fetchPublicJson<FakeAsset[]>(PUBLIC_FILES.photos),
     fetchPublicJson<Town[]>(PUBLIC_FILES.towns),
@@ -57,7 +58,11 @@ export async function createFakes(graphics: Graphics) {
     tileSource,
     geocoder: createFakeGeocoder({ places: SAMPLE_PLACES, towns, isOnline }),
     mapProvider: createFakeMapProvider(MapView, { isOnline }),
-    photoLibrary: createFakePhotoLibrary({ assets, loadJpeg, onSave: downloadVideo }),
+    photoLibrary: createFakePhotoLibrary({
+      assets,
+      loadJpeg: trackLoads(loadJpeg),
+      onSave: downloadVideo,
+    }),
     router: createFakeRouter({ isOnline }),
     videoEncoder: createFakeVideoEncoder(exportFiles, createMp4Writer),
   };

@@ -1,7 +1,7 @@
 import type { AppOptions, OpenedApp } from '../../test/e2e/support/openApp';
 
 export interface ScenarioContext extends Omit<OpenedApp, 'close'> {
-  /** Writes `<name>.png` once images have loaded and transitions have ended. */
+  /** Writes `<name>.png` once the page has settled. */
   capture(name: string): Promise<void>;
 }
 

@@ -1,14 +1,18 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import type { Page } from 'playwright-core';
+import PQueue from 'p-queue';
 
 import { openApp } from '../../test/e2e/support/openApp';
 import { prepareApp } from '../../test/e2e/support/prepareApp';
+import { waitUntilSettled } from '../../test/e2e/support/waitUntilSettled';
 import type { Scenario } from './Scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
-const TRANSITION_MS = 700;
+/** Each scenario's Chromium keeps about two cores busy. */
+const CONCURRENCY = Math.min(4, Math.ceil(availableParallelism() / 2));
+const STEP_TIMEOUT_MS = 180_000;
 
 /** Each scenario is named `<file>/<name>`. */
 async function loadScenarios(): Promise<Scenario[]> {
@@ -21,19 +25,17 @@ async function loadScenarios(): Promise<Scenario[]> {
   return (await Promise.all(modules)).flat();
 }
 
-async function capturePage(page: Page, filePath: string) {
-  await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
-  );
-  await page.waitForTimeout(TRANSITION_MS);
-  await page.screenshot({ path: filePath });
-  console.log(filePath);
-}
-
 async function runScenario({ options, run }: Scenario, outputDirectory: string) {
-  const app = await openApp({ deviceScaleFactor: 2, ...options });
-  const capture = (name: string) =>
-    capturePage(app.page, path.join(outputDirectory, `${name}.png`));
+  const app = await openApp({ deviceScaleFactor: 2, reducedMotion: 'reduce', ...options });
+  app.page.setDefaultTimeout(STEP_TIMEOUT_MS);
+
+  async function capture(name: string) {
+    const filePath = path.join(outputDirectory, `${name}.png`);
+    await waitUntilSettled(app.page);
+    await app.page.screenshot({ path: filePath });
+    console.log(filePath);
+  }
+
   try {
     await run({ ...app, capture });
   } finally {
@@ -49,14 +51,15 @@ async function writeScreenshots() {
   if (scenarios.length === 0) throw new Error(`No scenario matches nameFilter "${nameFilter}"`);
 
   const server = await prepareApp();
-  for (const scenario of scenarios) {
-    await runScenario(scenario, path.resolve(process.env.INIT_CWD ?? '', outputDirectory)).catch(
-      (error: Error) => {
+  const absoluteDirectory = path.resolve(process.env.INIT_CWD ?? '', outputDirectory);
+  const tasks = scenarios.map(
+    (scenario) => () =>
+      runScenario(scenario, absoluteDirectory).catch((error: Error) => {
         console.error(`Scenario ${scenario.name} failed: ${error.message}`);
         process.exitCode = 1;
-      },
-    );
-  }
+      }),
+  );
+  await new PQueue({ concurrency: CONCURRENCY }).addAll(tasks);
   await server.stop();
 }
 

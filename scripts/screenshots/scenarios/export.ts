@@ -4,13 +4,8 @@ import { openExport, waitForVideo } from '../../../test/e2e/support/exportSteps'
 import { pressButton } from '../../../test/e2e/support/pressButton';
 import type { Scenario } from '../Scenario';
 
-/** Lets a poster's tiles load. */
-const SETTLE_MS = 2500;
-const STEP_TIMEOUT_MS = 180_000;
-
-async function waitForState(page: Page, text: string | RegExp) {
-  await page.getByText(text).first().waitFor({ timeout: STEP_TIMEOUT_MS });
-  await page.waitForTimeout(SETTLE_MS);
+function waitForText(page: Page, text: string | RegExp) {
+  return page.getByText(text).first().waitFor();
 }
 
 export const scenarios: Scenario[] = [
@@ -19,15 +14,13 @@ export const scenarios: Scenario[] = [
     options: { projects: ['portugal'] },
     async run({ page, controls, rotate, capture }) {
       await openExport(page);
-      await waitForState(page, 'Frame rate');
       await capture('export-setup');
       await rotate();
-      await page.waitForTimeout(SETTLE_MS);
       await capture('export-setup-landscape');
       await rotate();
       await controls.suspendCalls('tileSource');
       await page.getByRole('switch').click();
-      await waitForState(page, 'Saving the maps');
+      await waitForText(page, 'Saving the maps');
       await capture('export-saving-offline-maps');
     },
   },
@@ -40,11 +33,10 @@ export const scenarios: Scenario[] = [
     },
     async run({ page, controls, capture }) {
       await openExport(page);
-      await waitForState(page, 'Frame rate');
       await capture('export-setup-small');
       await controls.setStorageFull(true);
       await pressButton(page, 'Export video');
-      await waitForState(page, 'Not enough space');
+      await waitForText(page, 'Not enough space');
       await capture('export-storage-full-small');
     },
   },
@@ -62,19 +54,18 @@ export const scenarios: Scenario[] = [
     async run({ page, controls, rotate, capture }) {
       await openExport(page);
       await pressButton(page, 'Export video');
-      await waitForState(page, 'Finding names and roads');
+      await waitForText(page, 'Finding names and roads');
       await capture('export-waiting-for-names');
       await controls.suspendCalls('tileSource');
       await pressButton(page, 'Export now');
-      await waitForState(page, 'Getting the map');
+      await waitForText(page, 'Getting the map');
       await capture('export-getting-map');
       await controls.setFailure('tileSource', 'offline');
       await controls.resumeCalls('tileSource');
-      await waitForState(page, 'Export anyway');
+      await waitForText(page, 'Export anyway');
       await capture('export-missing-tiles');
       await controls.setFailure('tileSource', null);
       await rotate();
-      await page.waitForTimeout(SETTLE_MS);
       await capture('export-missing-tiles-landscape');
     },
   },
@@ -85,27 +76,27 @@ export const scenarios: Scenario[] = [
       await openExport(page);
       await controls.setStorageFull(true);
       await pressButton(page, 'Export video');
-      await waitForState(page, 'Not enough space');
+      await waitForText(page, 'Not enough space');
       await capture('export-storage-full');
       await controls.setStorageFull(false);
       await controls.suspendCalls('photoLibrary');
       await pressButton(page, 'Retry');
       await pressButton(page, 'Cancel');
-      await waitForState(page, 'Export cancelled');
+      await waitForText(page, 'Export cancelled');
       await capture('export-cancelled');
       await pressButton(page, 'Retry');
       await controls.setForeground(false);
       await controls.setForeground(true);
-      await waitForState(page, 'The export was interrupted');
+      await waitForText(page, 'The export was interrupted');
       await capture('export-interrupted');
       await controls.resumeCalls('photoLibrary');
       await controls.setFailure('photoLibrary', new Error('The original is in the cloud'));
       await controls.setFailure('videoEncoder', 'failed');
       await pressButton(page, 'Retry');
-      await waitForState(page, 'Some photos didn’t load');
+      await waitForText(page, 'Some photos didn’t load');
       await capture('export-unavailable-photos');
       await pressButton(page, 'Export anyway');
-      await waitForState(page, 'We couldn’t make the video');
+      await waitForText(page, 'We couldn’t make the video');
       await capture('export-encoder-failed');
     },
   },
@@ -115,33 +106,30 @@ export const scenarios: Scenario[] = [
     async run({ page, controls, rotate, capture }) {
       await openExport(page);
       await pressButton(page, 'Export video');
-      await waitForState(page, /On the way to/);
+      await waitForText(page, /On the way to/);
       await controls.suspendCalls('videoEncoder');
       await capture('export-rendering');
       await pressButton(page, 'Back');
       await capture('export-leave-prompt');
       await pressButton(page, 'Keep going');
       await rotate();
-      await controls.resumeCalls('videoEncoder');
-      await page.waitForTimeout(SETTLE_MS);
       await capture('export-rendering-landscape');
+      await controls.resumeCalls('videoEncoder');
       await waitForVideo(page);
-      await page.waitForTimeout(SETTLE_MS);
       await capture('export-done-landscape');
       await rotate();
-      await page.waitForTimeout(SETTLE_MS);
       await capture('export-done');
       await controls.setLibraryState({ saveResult: 'denied' });
       await pressButton(page, 'Save to Photos');
-      await waitForState(page, 'Open Settings');
+      await waitForText(page, 'Open Settings');
       await capture('export-save-denied');
       await controls.setFailure('exportFiles', new Error('No share target'));
       await pressButton(page, 'Share');
-      await waitForState(page, 'We couldn’t share the video');
+      await waitForText(page, 'We couldn’t share the video');
       await capture('export-share-failed');
       await controls.setLibraryState({ saveResult: 'saved' });
       await pressButton(page, 'Save to Photos');
-      await waitForState(page, 'Saved to Photos');
+      await waitForText(page, 'Saved to Photos');
       await capture('export-saved');
     },
   },

@@ -6,9 +6,6 @@ import type { ProjectDocument } from '../../../src/types';
 import { openPausedPreview, seekPreview } from '../../../test/e2e/support/previewSteps';
 import type { Scenario } from '../Scenario';
 
-/** Lets the frame's tiles and photos load. */
-const SETTLE_MS = 2500;
-
 /** Seeks to `share` of the `ordinal`th segment of a kind; a negative ordinal counts from the end. */
 async function showSegment(
   page: Page,
@@ -18,7 +15,6 @@ async function showSegment(
   const { segments, durationSeconds } = buildTiming(journey);
   const { startSeconds, endSeconds } = segments.filter((part) => part.kind === kind).at(ordinal)!;
   await seekPreview(page, (startSeconds + share * (endSeconds - startSeconds)) / durationSeconds);
-  await page.waitForTimeout(SETTLE_MS);
 }
 
 export const scenarios: Scenario[] = [
@@ -37,7 +33,6 @@ export const scenarios: Scenario[] = [
       await showSegment(page, document, ['dwell', 3, 0.7]);
       await capture('preview-stop');
       await rotate();
-      await page.waitForTimeout(SETTLE_MS);
       await capture('preview-stop-sideways');
       await showSegment(page, document, ['move', -2, 0.5]);
       await capture('preview-flight-sideways');

@@ -21,6 +21,7 @@ export interface AppOptions {
   viewport?: Size;
   deviceScaleFactor?: number;
   hasTouch?: boolean;
+  reducedMotion?: 'reduce';
 }
 
 export interface OpenedApp {
@@ -70,7 +71,7 @@ async function createPage(context: BrowserContext, viewport: Size) {
 
 /** Opens the dev app at `APP_URL` in a new Chromium with an empty profile. */
 export async function openApp(options: AppOptions = {}): Promise<OpenedApp> {
-  const { viewport = PHONE_VIEWPORT, deviceScaleFactor, hasTouch } = options;
+  const { viewport = PHONE_VIEWPORT, deviceScaleFactor, hasTouch, reducedMotion } = options;
   const appUrl = process.env.APP_URL;
   if (!appUrl) throw new Error('APP_URL is not set; call prepareApp first');
 
@@ -78,6 +79,7 @@ export async function openApp(options: AppOptions = {}): Promise<OpenedApp> {
   const context = await browser.newContext({
     deviceScaleFactor,
     hasTouch,
+    reducedMotion,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
   });
