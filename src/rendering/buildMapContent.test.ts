@@ -5,7 +5,8 @@ import { VEHICLES, type MarkerStyle, type ProjectDocument } from '@/types';
 
 import { buildDocument, LISBON, MADRID, PORTO } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-import { createSolidImage, readPixels } from '../../test/graphics/readPixels';
+import { readPixels } from '../../test/graphics/readPixels';
+import { createSolidImage } from '../../test/graphics/solidImages';
 import { buildMapContent, createSpriteCache, listMarkerAssetUris } from './buildMapContent';
 import { listSpritePlacements } from './map/listSpritePlacements';
 import type { DrawingTools, MapContent } from './types';

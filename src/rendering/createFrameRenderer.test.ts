@@ -8,7 +8,7 @@ import { buildDocument, LISBON, MADRID } from '../../test/builders';
 import { buildLongTrip } from '../../test/graphics/buildLongTrip';
 import { countSkiaCalls } from '../../test/graphics/countSkiaCalls';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-import { createSolidImage } from '../../test/graphics/readPixels';
+import { createSolidImage } from '../../test/graphics/solidImages';
 import { buildMapContent, createSpriteCache } from './buildMapContent';
 import { createFrameRenderer } from './createFrameRenderer';
 import type { DrawingTools } from './types';

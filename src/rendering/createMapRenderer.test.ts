@@ -6,7 +6,8 @@ import type { Coordinates } from '@/types';
 
 import { buildDocument, type StopOutline } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-import { createSolidImage, readPixels, type Rgba } from '../../test/graphics/readPixels';
+import { readPixels, type Rgba } from '../../test/graphics/readPixels';
+import { createSolidImage } from '../../test/graphics/solidImages';
 import { buildMapContent, createSpriteCache } from './buildMapContent';
 import { createMapRenderer } from './createMapRenderer';
 import { createFillPaint } from './paints';

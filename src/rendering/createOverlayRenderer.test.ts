@@ -9,7 +9,8 @@ import type { Orientation, ProjectDocument } from '@/types';
 
 import { buildDocument, LISBON, MADRID, PORTO } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-import { createSolidImage, readPixels, type Rgba } from '../../test/graphics/readPixels';
+import { readPixels, type Rgba } from '../../test/graphics/readPixels';
+import { createSolidImage } from '../../test/graphics/solidImages';
 import { createOverlayRenderer } from './createOverlayRenderer';
 import { MARKER_DIAMETERS } from './mapStyle';
 import { listFramePhotos } from './photoUsage';

@@ -1,5 +1,5 @@
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
-import { createSolidImage } from '../../test/graphics/readPixels';
+import { createSolidImage } from '../../test/graphics/solidImages';
 import { decodeImage } from './decodeImage';
 import type { SkiaApi } from './types';
 

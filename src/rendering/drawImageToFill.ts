@@ -5,13 +5,17 @@ import type { Rectangle, Size } from '@/flyover/types';
 import { getCentre } from './rectangles';
 import { FILTER_LINEAR, MIPMAP_NEAREST } from './skiaEnums';
 
-/** Reading the size of an image is a native call, so it is read once and passed along. */
 export interface SizedImage extends Size {
   image: SkImage;
 }
 
+/** Reading the size of an image takes two native calls, so it is read once. */
+const imageSizes = new WeakMap<SkImage, Size>();
+
 export function measureImage(image: SkImage): SizedImage {
-  return { image, width: image.width(), height: image.height() };
+  const size = imageSizes.get(image) ?? { width: image.width(), height: image.height() };
+  imageSizes.set(image, size);
+  return { image, ...size };
 }
 
 /**

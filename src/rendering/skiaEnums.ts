@@ -1,4 +1,5 @@
 import type {
+  BlendMode,
   BlurStyle,
   ClipOp,
   FilterMode,
@@ -11,10 +12,12 @@ import type {
   TextAlign,
   TextDirection,
   TileMode,
+  VertexMode,
 } from '@shopify/react-native-skia';
 
 // Importing Skia's enums as values would load its native module, which Node lacks.
 // The compiler checks each value against the enum member in its annotation.
+export const BLEND_SOURCE_OVER: BlendMode.SrcOver = 3;
 export const BLUR_NORMAL: BlurStyle.Normal = 0;
 export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
@@ -32,3 +35,4 @@ export const ALIGN_CENTER: TextAlign.Center = 2;
 export const DIRECTION_RTL: TextDirection.RTL = 0;
 export const DIRECTION_LTR: TextDirection.LTR = 1;
 export const TILE_CLAMP: TileMode.Clamp = 0;
+export const VERTEX_MODE_TRIANGLES: VertexMode.Triangles = 0;

@@ -4,6 +4,7 @@ import { listVisibleTiles } from '@/flyover/tiles';
 import type { MapFrame, Rectangle, Size } from '@/flyover/types';
 
 import type { ResourceScope } from '../createResourceScope';
+import { measureImage } from '../drawImageToFill';
 import { FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
 import type { SkiaApi, TileImageLookup } from '../types';
 
@@ -51,8 +52,8 @@ export function createTileLayer(skia: SkiaApi, scope: ResourceScope) {
     paint.setAlphaf(opacity);
     for (const { image, bounds } of tiles) {
       if (!image) continue;
-      const sidePx = image.width();
-      const source = { x: 0, y: 0, width: sidePx, height: sidePx };
+      const { width, height } = measureImage(image);
+      const source = { x: 0, y: 0, width, height };
       canvas.drawImageRectOptions(image, source, bounds, FILTER_LINEAR, MIPMAP_NONE, paint);
     }
   }

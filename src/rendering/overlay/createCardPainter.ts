@@ -5,11 +5,11 @@ import { colors } from '@/styles/colors';
 
 import type { ResourceScope } from '../createResourceScope';
 import { drawImageToFill, type SizedImage } from '../drawImageToFill';
-import { createFillPaint } from '../paints';
+import { createStrokePaint } from '../paints';
 import { expandRectangle, getCentre, roundCorners } from '../rectangles';
-import { CLIP_INTERSECT } from '../skiaEnums';
+import { CLIP_DIFFERENCE, CLIP_INTERSECT } from '../skiaEnums';
 import type { SkiaApi } from '../types';
-import { clipOutInterior, type Painter } from './createPainter';
+import type { Painter } from './createPainter';
 
 const CARD_BORDER_WIDTH = 6;
 const CARD_RADIUS = 20;
@@ -41,6 +41,12 @@ function getRadius({ bounds }: Card): number {
   return Math.min(CARD_RADIUS, Math.min(bounds.width, bounds.height) / 8 + CARD_BORDER_WIDTH);
 }
 
+function clipOutInterior(canvas: SkCanvas, card: Card) {
+  // A corner's arc passes 1 − 1 / √2 of the radius inside both edges.
+  const interior = expandRectangle(card.bounds, -getRadius(card) * 0.3 - 1);
+  canvas.clipRect(interior, CLIP_DIFFERENCE, false);
+}
+
 function rotateAboutCard(canvas: SkCanvas, { bounds }: Card, degrees: number) {
   const { x, y } = getCentre(bounds);
   canvas.rotate(degrees, x, y);
@@ -48,7 +54,7 @@ function rotateAboutCard(canvas: SkCanvas, { bounds }: Card, degrees: number) {
 
 /** Returns a function that draws cards from bottom to top. */
 export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: Painter) {
-  const paint = scope.add(createFillPaint(skia, colors.background));
+  const paint = scope.add(createStrokePaint(skia, colors.background, CARD_BORDER_WIDTH));
 
   function drawFace(canvas: SkCanvas, card: Card) {
     const { photo, bounds, zoom } = card;
@@ -64,11 +70,8 @@ export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: 
     );
     drawImageToFill(canvas, photo, photoBounds, paint, zoom);
     canvas.restore();
-    const opening = roundCorners(
-      expandRectangle(bounds, -CARD_BORDER_WIDTH),
-      radius - CARD_BORDER_WIDTH,
-    );
-    canvas.drawDRRect(roundCorners(bounds, radius), opening, paint);
+    const borderBounds = expandRectangle(bounds, -CARD_BORDER_WIDTH / 2);
+    canvas.drawRRect(roundCorners(borderBounds, radius - CARD_BORDER_WIDTH / 2), paint);
   }
 
   return function drawCards(canvas: SkCanvas, cards: Card[]) {
@@ -80,7 +83,8 @@ export function createCardPainter(skia: SkiaApi, scope: ResourceScope, painter: 
     const saveCount = canvas.save();
     rotateAboutCard(canvas, card, card.tiltDegrees);
     canvas.save();
-    clipOutInterior(canvas, card.bounds, getRadius(card));
+    // An opaque card covers what is under it, which costs less than a clip.
+    if (card.opacity < 1) clipOutInterior(canvas, card);
     if (card.hidesLowerCards && lowerCards.length > 0) {
       rotateAboutCard(canvas, card, -card.tiltDegrees);
       drawCards(canvas, lowerCards);

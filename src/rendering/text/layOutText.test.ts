@@ -14,7 +14,7 @@ beforeAll(async () => {
   tools = { skia, fonts: await loadFonts() };
 });
 
-const fit = (text: string) => fitText(tools, createResourceScope(), text, STYLE, BOX);
+const fitIntoBox = (text: string) => fitText(tools, createResourceScope(), text, STYLE, BOX);
 
 test.each([
   ['words', 'Ate far too much '.repeat(5)],
@@ -24,7 +24,7 @@ test.each([
   ['emoji', '🌋'.repeat(80)],
   ['line breaks', 'a\n'.repeat(40)],
 ])('fits 80 characters of %s into the box without cutting any', (_name, text) => {
-  const { width, height, paragraph } = fit(text);
+  const { width, height, paragraph } = fitIntoBox(text);
 
   expect(width).toBeLessThanOrEqual(BOX.width);
   expect(height).toBeLessThanOrEqual(BOX.height);
@@ -32,18 +32,18 @@ test.each([
 });
 
 test('ends text that cannot fit at the smallest size inside the box', () => {
-  expect(fit('far too long '.repeat(100)).height).toBeLessThanOrEqual(BOX.height);
+  expect(fitIntoBox('far too long '.repeat(100)).height).toBeLessThanOrEqual(BOX.height);
 });
 
 test('shrinks a long word instead of breaking it', () => {
-  expect(fit('Kirkjubæjarklaustur').paragraph.getLineMetrics()).toHaveLength(1);
+  expect(fitIntoBox('Kirkjubæjarklaustur').paragraph.getLineMetrics()).toHaveLength(1);
 });
 
 test.each([
   ['right', 'Madrid 🟥'],
   ['left', 'مدريد 🟥'],
 ])('puts a trailing emoji on the %s of "%s"', (expectedSide, text) => {
-  const block = fit(text);
+  const block = fitIntoBox(text);
 
   const pixels = readPixels(tools.skia, BOX, (canvas) => drawText(canvas, block, { x: 0, y: 0 }));
 
@@ -52,7 +52,7 @@ test.each([
 });
 
 test('draws an emoji in colour where Inter has the same symbol in monochrome', () => {
-  const block = fit('Loved it ❤️');
+  const block = fitIntoBox('Loved it ❤️');
 
   const pixels = readPixels(tools.skia, BOX, (canvas) => drawText(canvas, block, { x: 0, y: 0 }));
 

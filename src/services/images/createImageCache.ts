@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import PQueue from 'p-queue';
 
+import { measureImage } from '@/rendering/drawImageToFill';
+
 const BYTES_PER_PIXEL = 4;
 
 export interface ImageCacheOptions {
@@ -26,7 +28,8 @@ export interface ImageCache {
 }
 
 function getByteCount(image: SkImage): number {
-  return image.width() * image.height() * BYTES_PER_PIXEL;
+  const { width, height } = measureImage(image);
+  return width * height * BYTES_PER_PIXEL;
 }
 
 /** Decoded images, evicted in least-recently-requested order. The latest request is never evicted. */
