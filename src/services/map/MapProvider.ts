@@ -30,7 +30,7 @@ export interface MapViewProps {
 
 export interface MapProvider {
   MapView: ComponentType<MapViewProps>;
-  /** Must resolve once before the first `MapView` mounts. */
+  /** Until a call has resolved, a `MapView` that mounts shows the fallback map instead of Mapbox. */
   setTelemetryEnabled(isEnabled: boolean): Promise<void>;
   /** Replaces the project's pack. Resolves when it is downloaded; rejects when it cannot be. */
   saveOfflinePack(projectId: string, theme: MapTheme, route: RouteLayout): Promise<void>;
