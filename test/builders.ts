@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import type {
   AssetReading,
   Coordinates,
@@ -53,8 +55,8 @@ export function buildStop(overrides: Partial<Stop> = {}): Stop {
     area: null,
     spot: null,
     caption: '',
-    arrivedAt: TRIP_START + index * 86_400_000,
-    departedAt: TRIP_START + index * 86_400_000,
+    arrivedAt: TRIP_START + index * millisecondsInDay,
+    departedAt: TRIP_START + index * millisecondsInDay,
     markerOverride: null,
     source: 'auto',
     isPinnedByUser: false,
@@ -152,7 +154,7 @@ export function buildVisit(
     buildAsset(
       `day-${dayIndex}-${index}`,
       coordinates,
-      TRIP_START + dayIndex * 86_400_000 + index * 60_000,
+      TRIP_START + dayIndex * millisecondsInDay + index * millisecondsInMinute,
     ),
   );
 }

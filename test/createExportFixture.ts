@@ -21,11 +21,11 @@ export async function createExportFixture(document: ProjectDocument = buildDocum
       .startExport({ projectId, orientation: 'vertical', fps: 30, ...overrides });
   }
 
-  /** Resolves at the next step of `kind` that has reached `minProgress`. */
-  function waitForStep(kind: ExportStep['kind'], minProgress = 0): Promise<ExportStep> {
+  /** Resolves at the next step of `kind`. */
+  function waitForStep(kind: ExportStep['kind']): Promise<ExportStep> {
     return new Promise((resolve) => {
       const unsubscribe = store.subscribe(({ step }) => {
-        if (step?.kind !== kind || ('progress' in step && step.progress < minProgress)) return;
+        if (step?.kind !== kind) return;
         unsubscribe();
         resolve(step);
       });

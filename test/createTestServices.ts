@@ -16,7 +16,7 @@ import { createFakeTileSource } from '../dev/fakes/createFakeTileSource';
 import { createFakeVideoEncoder } from '../dev/fakes/createFakeVideoEncoder';
 import { createIdSequence, LISBON, MADRID, PORTO } from './builders';
 import { createNodeGraphics } from './graphics/createNodeGraphics';
-import { encodeSolidImage } from './graphics/encodeSolidImage';
+import { encodeSolidImage } from './graphics/solidImages';
 import { createMemoryStorage } from './storage/createMemoryStorage';
 
 const TOWNS = [
@@ -48,7 +48,7 @@ function createMemorySettingsStorage(settings: Settings): SettingsStorage {
 export async function createTestServices(options: TestServiceOptions = {}) {
   const { documents = [], assets = [], library, settings, MapView = () => null } = options;
   const graphics = await (graphicsPromise ??= createNodeGraphics());
-  const imageBytes = encodeSolidImage(graphics, 8);
+  const imageBytes = encodeSolidImage(graphics.skia, 'teal', 8);
   const storage = await createMemoryStorage();
   for (const document of documents) await storage.projects.saveDocument(document, null);
   const projectAssets = documents
@@ -83,5 +83,3 @@ export async function createTestServices(options: TestServiceOptions = {}) {
     videoEncoder: createFakeVideoEncoder(exportFiles),
   };
 }
-
-export type TestServices = Awaited<ReturnType<typeof createTestServices>>;

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { retryLegRoute, setLegDrawMode, setLegVehicle } from '@/journey/edits/legEdits';
@@ -29,10 +30,9 @@ import {
 import { LISBON, MADRID, PORTO, TRIP_START } from './builders';
 
 const FIJI = { lat: -16.8, lon: 179.995 };
-const HOUR_MS = 3_600_000;
 
 /** Points near a few centres, at distances around the radius of each grouping level. */
-export const coordinatesArbitrary: fc.Arbitrary<Coordinates> = fc
+const coordinatesArbitrary: fc.Arbitrary<Coordinates> = fc
   .tuple(
     fc.constantFrom(LISBON, LISBON, PORTO, MADRID, FIJI),
     fc.constantFrom(0, 0.0001, 0.002, 0.03),
@@ -44,7 +44,7 @@ export const coordinatesArbitrary: fc.Arbitrary<Coordinates> = fc
     lon: wrapLongitude(centre.lon + east * step),
   }));
 
-export const photoArbitrary: fc.Arbitrary<PhotoMetadata> = fc
+const photoArbitrary: fc.Arbitrary<PhotoMetadata> = fc
   .tuple(
     fc.noBias(fc.nat(2000)),
     fc.option(fc.noBias(fc.nat(200)), { freq: 8 }),
@@ -52,7 +52,7 @@ export const photoArbitrary: fc.Arbitrary<PhotoMetadata> = fc
   )
   .map(([assetNumber, hour, coordinates]) => ({
     assetUri: `asset://${assetNumber}`,
-    takenAt: hour === null ? null : TRIP_START + hour * HOUR_MS,
+    takenAt: hour === null ? null : TRIP_START + hour * millisecondsInHour,
     ...(coordinates ?? { lat: null, lon: null }),
   }));
 

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { buildJourney } from '@/journey/buildJourney';
 import { applyNameResult, listNameRequests } from '@/journey/edits/lookups';
 import { createStopDraft, type StopDraft, updateStop } from '@/journey/edits/stopDraft';
@@ -11,7 +13,7 @@ import { buildContext, TRIP_START } from './builders';
 export const context = buildContext();
 
 export function getTripTime(hours: number): number {
-  return TRIP_START + hours * 3_600_000;
+  return TRIP_START + hours * millisecondsInHour;
 }
 
 export function moveNorth({ lat, lon }: Coordinates, distanceM: number): Coordinates {

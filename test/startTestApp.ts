@@ -29,13 +29,3 @@ export async function startTestApp(services: Services) {
 
   return { ...app, projects: projectStore.getState(), getDocument, waitForDocument };
 }
-
-/** Lets every promise that is ready run to its end. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
-/** Fakes the clock and the timeouts until the test ends, and leaves `flushPromises` working. */
-export function installFakeTimeouts() {
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-}

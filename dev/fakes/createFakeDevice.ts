@@ -14,8 +14,6 @@ interface FakeDeviceOptions {
   onOpenUrl?: (url: string) => void;
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 const DEFAULT_LOCALE: Locale = { languageTag: 'en-GB', distanceUnit: 'km', firstWeekday: 1 };
 
 /** Failures and suspension apply to `openSettings` and `openUrl`. */

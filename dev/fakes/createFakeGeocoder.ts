@@ -22,8 +22,6 @@ interface FakeGeocoderOptions {
   isOnline?: Observable<boolean>;
 }
 
-export type FakeGeocoder = ReturnType<typeof createFakeGeocoder>;
-
 const MAX_TOWN_DISTANCE_M = 150_000;
 const MAX_TOWN_LATITUDE_DELTA = MAX_TOWN_DISTANCE_M / 111_000;
 const MAX_RESULT_COUNT = 6;

@@ -9,8 +9,6 @@ export type MapProviderCall =
   | { method: 'setTelemetryEnabled'; isEnabled: boolean }
   | { method: 'saveOfflinePack' | 'deleteOfflinePack'; projectId: string };
 
-export type FakeMapProvider = ReturnType<typeof createFakeMapProvider>;
-
 export function createFakeMapProvider(
   MapView: MapProvider['MapView'],
   { isOnline }: { isOnline?: Observable<boolean> } = {},

@@ -11,8 +11,6 @@ export interface RouterCall {
   to: Coordinates;
 }
 
-export type FakeRouter = ReturnType<typeof createFakeRouter>;
-
 const SEGMENT_COUNT = 160;
 
 /** Sine waves across the straight line. `amplitude` is a share of that line's length. */

@@ -17,8 +17,6 @@ interface FakeTileSourceOptions {
   isOnline?: Observable<boolean>;
 }
 
-export type FakeTileSource = ReturnType<typeof createFakeTileSource>;
-
 function getCacheKey(theme: MapTheme, { z, x, y }: TileId): string {
   return `${theme}/${z}/${x}/${y}`;
 }

@@ -30,8 +30,6 @@ export interface VideoEncoderCall {
   method: 'startSession' | 'appendFrame' | 'finish';
 }
 
-export type FakeVideoEncoder = ReturnType<typeof createFakeVideoEncoder>;
-
 const createDiscardingWriter = async (): Promise<VideoWriter> => ({
   writeFrame: async () => {},
   finish: async () => new Uint8Array(1),

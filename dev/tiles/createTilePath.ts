@@ -1,3 +1,4 @@
+import { interpolatePoint } from '@/flyover/interpolation';
 import { getWorldSize, TILE_SIZE_POINTS } from '@/flyover/mercator';
 import type { Point, TileId } from '@/flyover/types';
 
@@ -10,7 +11,7 @@ const MIN_STEP = 0.6;
 const CORNER_RADIUS = 6e-5;
 
 /** From the unit square of the world to points from the tile's top left corner. */
-export function projectToTile({ x, y }: Point, tile: TileId): Point {
+function projectToTile({ x, y }: Point, tile: TileId): Point {
   const worldSize = getWorldSize(tile.z);
   return {
     x: x * worldSize - tile.x * TILE_SIZE_POINTS,
@@ -26,7 +27,7 @@ function getOutcode({ x, y }: Point): number {
 
 function moveTowards(from: Point, to: Point, maxDistance: number): Point {
   const share = Math.min(0.5, maxDistance / Math.hypot(to.x - from.x, to.y - from.y));
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+  return interpolatePoint(from, to, share);
 }
 
 function addLine(path: Path2D, line: WorldLine, tile: TileId) {

@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
+
 import { OPENING_SECONDS } from './allocateTime';
 import type { Schedule } from './buildSchedule';
 import { findSegmentIndex } from './buildTiming';
@@ -34,7 +36,7 @@ function getMarkerScale(secondsSinceArrival: number): number {
 function getHeadingDegrees(path: MovePath, progress: number): number {
   const behind = getPathPoint(path, progress - HEADING_WINDOW);
   const ahead = getPathPoint(path, progress + HEADING_WINDOW);
-  return ((Math.atan2(ahead.x - behind.x, behind.y - ahead.y) * 180) / Math.PI + 360) % 360;
+  return (Math.atan2(ahead.x - behind.x, behind.y - ahead.y) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 function getMovingState(move: MoveSegment, path: MovePath, timeSeconds: number): RouteState {

@@ -186,5 +186,3 @@ export function createExportStore({ services, storage, projectStore }: ExportSto
     };
   });
 }
-
-export type ExportStore = ReturnType<typeof createExportStore>;

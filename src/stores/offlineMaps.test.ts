@@ -1,12 +1,12 @@
 import { buildSchedule } from '@/flyover/buildSchedule';
 import { planTiles } from '@/flyover/tiles';
-import { renderImage } from '@/rendering/renderImage';
 import type { Graphics } from '@/services/graphics/Graphics';
 
 import { createFakeMapProvider } from '../../dev/fakes/createFakeMapProvider';
 import { createFakeTileSource } from '../../dev/fakes/createFakeTileSource';
 import { buildDocument } from '../../test/builders';
 import { createNodeGraphics } from '../../test/graphics/createNodeGraphics';
+import { encodeSolidImage } from '../../test/graphics/solidImages';
 import { deleteOfflineMaps, saveOfflineMaps } from './offlineMaps';
 
 const DOCUMENT = buildDocument();
@@ -18,7 +18,7 @@ beforeAll(async () => {
 });
 
 function createServices() {
-  const bytes = renderImage(graphics.skia, { width: 1, height: 1 }, 1, () => {}).encodeToBytes();
+  const bytes = encodeSolidImage(graphics.skia, 'teal', 1);
   return {
     graphics,
     mapProvider: createFakeMapProvider(() => null),

@@ -9,7 +9,7 @@ export const TELEMETRY_TIMEOUT_MS = 5000;
 
 export interface SettingsState {
   settings: Settings;
-  /** Rejects, with the settings unchanged, when they cannot be saved. */
+  /** Rejects when the settings cannot be saved, which leaves them unchanged, or applied. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
 
@@ -43,5 +43,3 @@ export async function loadSettingsStore({
       }),
   }));
 }
-
-export type SettingsStore = Awaited<ReturnType<typeof loadSettingsStore>>;

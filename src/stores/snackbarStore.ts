@@ -28,5 +28,3 @@ export function createSnackbarStore() {
     },
   }));
 }
-
-export type SnackbarStore = ReturnType<typeof createSnackbarStore>;

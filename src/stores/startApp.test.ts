@@ -1,6 +1,7 @@
 import { buildDocument } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { flushPromises, installFakeTimeouts, startTestApp } from '../../test/startTestApp';
+import { startTestApp } from '../../test/startTestApp';
+import { flushPromises, installFakeTimeouts } from '../../test/timers';
 import { TELEMETRY_TIMEOUT_MS } from './settingsStore';
 
 const error = new Error('The native call failed');

@@ -2,7 +2,8 @@ import { removePhotos } from '@/journey/edits/photoEdits';
 
 import { buildDocument } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { flushPromises, installFakeTimeouts, startTestApp } from '../../test/startTestApp';
+import { startTestApp } from '../../test/startTestApp';
+import { flushPromises, installFakeTimeouts } from '../../test/timers';
 import { CHECK_TIMEOUT_MS } from './watchMissingPhotos';
 
 const FIRST_ASSET_URI = 'asset://photo-0-0';

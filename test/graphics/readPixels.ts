@@ -1,4 +1,4 @@
-import type { AlphaType, ColorType, SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { AlphaType, ColorType, SkCanvas } from '@shopify/react-native-skia';
 
 import type { Point, Rectangle, Size } from '@/flyover/types';
 import { renderImage } from '@/rendering/renderImage';
@@ -56,8 +56,4 @@ export function readPixels(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) =
       return right === 0 ? null : { x: left, y: top, width: right - left, height: bottom - top };
     },
   };
-}
-
-export function createSolidImage(skia: SkiaApi, color: string, size: Size): SkImage {
-  return renderImage(skia, size, 1, (canvas) => canvas.drawColor(skia.Color(color)));
 }

@@ -1,5 +1,6 @@
 import { MAX_CAPTION_LENGTH, MAX_NAME_LENGTH, type Stop } from '@/types';
 
+import { getVisitRange } from '../grouping/fitStopToPhotos';
 import { orderStopPhotos } from '../grouping/photoOrder';
 import type { StopGroup } from '../grouping/stopGroups';
 import { countCharacters } from '../text';
@@ -33,8 +34,7 @@ function combineStops(keptStop: Stop, stops: Stop[]): Stop {
     caption: joinTexts('caption', captions),
     markerOverride:
       [keptStop, ...stops].find((stop) => stop.markerOverride)?.markerOverride ?? null,
-    arrivedAt: times.length > 0 ? Math.min(...times) : null,
-    departedAt: times.length > 0 ? Math.max(...times) : null,
+    ...getVisitRange(times),
   };
 }
 

@@ -16,6 +16,11 @@ export function listPhotoTimes(photos: Photo[]): number[] {
   return photos.map((photo) => photo.takenAt).filter((takenAt) => takenAt !== null);
 }
 
+export function getVisitRange(times: number[]): Pick<Stop, 'arrivedAt' | 'departedAt'> {
+  if (times.length === 0) return { arrivedAt: null, departedAt: null };
+  return { arrivedAt: Math.min(...times), departedAt: Math.max(...times) };
+}
+
 /** Moved photos never extend a visit that has grouped photos; they date a stop that has none. */
 function listVisitTimes(stop: Stop, photos: Photo[], tripTimes: number[]): number[] {
   const groupedTimes = listPhotoTimes(photos.filter(isGroupedByRule));
@@ -44,8 +49,5 @@ export function relocateStop(stop: Stop, coordinates: Coordinates | null): Stop 
 export function fitStopToPhotos(stop: Stop, photos: Photo[], tripTimes: number[]): Stop {
   const mean = getMeanCoordinates(photos.filter(isGroupedByRule));
   const times = listVisitTimes(stop, photos, tripTimes);
-  return applyChanges(relocateStop(stop, mean), {
-    arrivedAt: times.length > 0 ? Math.min(...times) : null,
-    departedAt: times.length > 0 ? Math.max(...times) : null,
-  });
+  return applyChanges(relocateStop(stop, mean), getVisitRange(times));
 }

@@ -4,7 +4,7 @@ import { getDistanceM } from '../geometry/sphere';
 import { createLegGrid } from './legGrid';
 
 export interface RouteLimits {
-  /** The way via any point of the route exceeds the direct distance by at most this much. */
+  /** The path via any point of the route exceeds the direct distance by at most this much. */
   maxDetourM: number;
   /** The total over all crossings. */
   maxWaterM: number;

@@ -1,5 +1,6 @@
 import type { Stop } from '@/types';
 
+import { reuseArray } from '../structuralSharing';
 import { formatCoordinates } from './coordinateText';
 
 /** The least specific name that distinguishes `stop` from `neighbours`, where it has one. */
@@ -33,5 +34,5 @@ export function assignStopNames(stops: Stop[]): Stop[] {
     const placeName = selectPlaceName(stop, neighbours);
     return placeName === stop.placeName ? stop : { ...stop, placeName };
   });
-  return namedStops.every((stop, stopIndex) => stop === stops[stopIndex]) ? stops : namedStops;
+  return reuseArray(stops, namedStops);
 }

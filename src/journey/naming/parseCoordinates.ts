@@ -25,7 +25,7 @@ const COORDINATE_CHARACTERS = /^[\dNSEW°'".,;+\- ]+$/;
 /** Postcodes, dates and house numbers, such as "100-0001", "12.05.2026" and "114 55". */
 const OTHER_NUMBERS = /\d-\d|\.\d+\.\d|^[\d ]+$/;
 
-function normalizeText(text: string): string {
+function normalizeEntry(text: string): string {
   // The degree and quote variants come first, because NFKC decomposes some of them.
   return text
     .replace(/[º˚]/g, '°')
@@ -56,16 +56,17 @@ function toDegrees({ components, isNegative, hemisphere }: Angle): number {
   return isNegative || hemisphere === 'S' || hemisphere === 'W' ? -magnitude : magnitude;
 }
 
-function reject(cause: keyof typeof MESSAGES): ParsedCoordinates {
+function createInvalidResult(cause: keyof typeof MESSAGES): ParsedCoordinates {
   return { kind: 'invalid', message: MESSAGES[cause] };
 }
 
 function convertAngles(angles: [Angle, Angle]): ParsedCoordinates {
   const hemispheres = angles.map((angle) => angle.hemisphere ?? '').join('');
-  if (!/^([NS][EW]|[EW][NS]|)$/.test(hemispheres)) return reject('hemispheres');
-  if (hemispheres && angles.some((angle) => angle.isNegative)) return reject('signAndHemisphere');
+  if (!/^([NS][EW]|[EW][NS]|)$/.test(hemispheres)) return createInvalidResult('hemispheres');
+  if (hemispheres && angles.some((angle) => angle.isNegative))
+    return createInvalidResult('signAndHemisphere');
   if (angles.some((angle) => angle.components.slice(1).some((value) => value >= 60))) {
-    return reject('minutes');
+    return createInvalidResult('minutes');
   }
 
   const [latitudeAngle, longitudeAngle] = /^[EW]/.test(hemispheres)
@@ -75,28 +76,28 @@ function convertAngles(angles: [Angle, Angle]): ParsedCoordinates {
   const lon = toDegrees(longitudeAngle);
   if (Math.abs(lat) > 90) {
     const fitsWhenSwapped = !hemispheres && Math.abs(lon) <= 90 && Math.abs(lat) <= 180;
-    return reject(fitsWhenSwapped ? 'swapped' : 'latitude');
+    return createInvalidResult(fitsWhenSwapped ? 'swapped' : 'latitude');
   }
-  if (Math.abs(lon) > 180) return reject('longitude');
+  if (Math.abs(lon) > 180) return createInvalidResult('longitude');
   return { kind: 'coordinates', coordinates: { lat, lon } };
 }
 
 /** Classifies a search entry as coordinates, a faulty attempt at coordinates, or ordinary text. */
 export function parseCoordinates(text: string): ParsedCoordinates {
-  const entry = normalizeText(text);
+  const entry = normalizeEntry(text);
   const isNumeric =
     entry.length <= MAX_ENTRY_LENGTH && COORDINATE_CHARACTERS.test(entry) && /\d/.test(entry);
   if (!isNumeric || OTHER_NUMBERS.test(entry)) return { kind: 'text' };
 
   const resolvedEntry = resolveCommas(entry)?.replace(';', ',').replace(/,$/, '');
-  if (resolvedEntry === undefined) return reject('ambiguousComma');
+  if (resolvedEntry === undefined) return createInvalidResult('ambiguousComma');
 
   const angles = parseAngles(resolvedEntry);
   const hasCoordinateNotation = /°|\d\.\d/.test(resolvedEntry);
   if (!angles) {
     if (!hasCoordinateNotation) return { kind: 'text' };
     const hasOneAngle = /^[NSEW ]*[+-]?[\d.]+ ?(°[\d.'" ]*)?[NSEW]?$/.test(resolvedEntry);
-    return reject(hasOneAngle ? 'oneNumber' : 'unreadable');
+    return createInvalidResult(hasOneAngle ? 'oneNumber' : 'unreadable');
   }
 
   const result = convertAngles(angles);

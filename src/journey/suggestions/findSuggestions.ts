@@ -6,8 +6,6 @@ import { findPlaceablePhotos } from './findPlaceablePhotos';
 import { findRepeatedStops } from './findRepeatedStops';
 import type { Suggestion } from './Suggestion';
 
-export type { Suggestion } from './Suggestion';
-
 /** Wrong locations come first, because correcting one can resolve the other kinds. */
 export function findSuggestions(journey: Journey): Suggestion[] {
   const locationSuggestions = findImpossibleStops(journey);

@@ -6,13 +6,13 @@ import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { createFakeTileSource } from '../../../dev/fakes/createFakeTileSource';
 import { buildDocument } from '../../../test/builders';
 import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
-import { encodeSolidImage } from '../../../test/graphics/encodeSolidImage';
+import { encodeSolidImage } from '../../../test/graphics/solidImages';
 import { createScene } from './createScene';
 
 test('holds less than 150 MB of decoded images throughout a long trip', async () => {
   const graphics = await createNodeGraphics();
-  const tileBytes = encodeSolidImage(graphics, 1024);
-  const photoBytes = encodeSolidImage(graphics, PHOTO_SIZE_PX);
+  const tileBytes = encodeSolidImage(graphics.skia, 'teal', 1024);
+  const photoBytes = encodeSolidImage(graphics.skia, 'teal', PHOTO_SIZE_PX);
   const document = buildDocument(
     Array.from({ length: 10 }, (_, index) => ({
       lat: 40 + index,

@@ -1,6 +1,6 @@
 import { createFakeTileSource } from '../../../dev/fakes/createFakeTileSource';
 import { createNodeGraphics } from '../../../test/graphics/createNodeGraphics';
-import { encodeSolidImage } from '../../../test/graphics/encodeSolidImage';
+import { encodeSolidImage } from '../../../test/graphics/solidImages';
 import { downloadTiles } from './downloadTiles';
 
 const TILES = Array.from({ length: 40 }, (_, x) => ({ z: 8, x, y: 0 }));
@@ -11,7 +11,7 @@ const graphicsPromise = createNodeGraphics();
 
 async function createOptions() {
   const graphics = await graphicsPromise;
-  const imageBytes = encodeSolidImage(graphics, 8);
+  const imageBytes = encodeSolidImage(graphics.skia, 'teal', 8);
   const tileSource = createFakeTileSource({ drawTile: () => imageBytes });
   return { skia: graphics.skia, tileSource, theme: 'light' as const, tiles: TILES, imageBytes };
 }

@@ -32,7 +32,7 @@ export interface RequestQueue {
 
 const DEFAULT_TIMING: RequestTiming = { intervalMs: 1000, timeoutMs: 8000 };
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -77,7 +77,7 @@ export function createRequestQueue({
   async function sendThrottledRequest(request: JsonRequest): Promise<RequestResult<unknown>> {
     if (Date.now() < pausedUntil) return { ok: false, failure: 'rateLimited' };
     const remainingMs = lastRequestEndedAt + timing.intervalMs - performance.now();
-    if (remainingMs > 0) await sleep(Math.ceil(remainingMs));
+    if (remainingMs > 0) await waitForDuration(Math.ceil(remainingMs));
     return sendRequest(request);
   }
 

@@ -4,7 +4,7 @@ import { createImageCache, type ImageCacheOptions } from './createImageCache';
 
 const IMAGE_BYTES = 400;
 
-function setUp(overrides: Partial<ImageCacheOptions> = {}) {
+function createFixture(overrides: Partial<ImageCacheOptions> = {}) {
   const disposedKeys: string[] = [];
   const loadImage = jest.fn(async (key: string) => {
     if (key === 'missing') return null;
@@ -17,7 +17,7 @@ function setUp(overrides: Partial<ImageCacheOptions> = {}) {
 
 describe('createImageCache', () => {
   test('loads a key once for overlapping and repeated requests', async () => {
-    const { cache, getLoadedKeys } = setUp();
+    const { cache, getLoadedKeys } = createFixture();
 
     await Promise.all([cache.loadImages(['a']), cache.loadImages(['a'])]);
     await cache.loadImages(['a']);
@@ -27,7 +27,7 @@ describe('createImageCache', () => {
   });
 
   test('disposes the least recently requested image when maxBytes is exceeded', async () => {
-    const { cache, disposedKeys } = setUp();
+    const { cache, disposedKeys } = createFixture();
 
     for (const key of ['a', 'b', 'a', 'c']) await cache.loadImages([key]);
 
@@ -37,7 +37,7 @@ describe('createImageCache', () => {
   });
 
   test('keeps every image of the latest request even above maxBytes', async () => {
-    const { cache } = setUp();
+    const { cache } = createFixture();
 
     await cache.loadImages(['a', 'b', 'c']);
 
@@ -45,7 +45,7 @@ describe('createImageCache', () => {
   });
 
   test('drops the queued loads of a replaced request', async () => {
-    const { cache, getLoadedKeys } = setUp({ concurrency: 1 });
+    const { cache, getLoadedKeys } = createFixture({ concurrency: 1 });
 
     await Promise.all([cache.loadImages(['a', 'b', 'c']), cache.loadImages(['d'])]);
 
@@ -53,7 +53,7 @@ describe('createImageCache', () => {
   });
 
   test('loads a dropped key when it is requested again', async () => {
-    const { cache } = setUp({ concurrency: 1 });
+    const { cache } = createFixture({ concurrency: 1 });
     await Promise.all([cache.loadImages(['a', 'b']), cache.loadImages([])]);
 
     await cache.loadImages(['b']);
@@ -62,7 +62,7 @@ describe('createImageCache', () => {
   });
 
   test('retries a failed key only after a request without it', async () => {
-    const { cache, getLoadedKeys } = setUp();
+    const { cache, getLoadedKeys } = createFixture();
 
     for (const key of ['missing', 'missing', 'a', 'missing']) await cache.loadImages([key]);
 
@@ -70,14 +70,14 @@ describe('createImageCache', () => {
   });
 
   test('rejects with the error of loadImage', async () => {
-    const { cache } = setUp({ loadImage: () => Promise.reject(new Error('unreadable')) });
+    const { cache } = createFixture({ loadImage: () => Promise.reject(new Error('unreadable')) });
 
     await expect(cache.loadImages(['a'])).rejects.toThrow('unreadable');
   });
 
   test('disposes an image that arrives after dispose without reporting it', async () => {
     const onLoad = jest.fn();
-    const { cache, disposedKeys } = setUp({ onLoad });
+    const { cache, disposedKeys } = createFixture({ onLoad });
 
     const request = cache.loadImages(['a']);
     cache.dispose();

@@ -1,7 +1,7 @@
 import { decode as decodePolyline } from '@mapbox/polyline';
 import { z } from 'zod';
 
-import { getDistanceM } from '@/journey/geometry/sphere';
+import { getDistanceM, toCoordinates } from '@/journey/geometry/sphere';
 import type { Coordinates, Position, RequestResult, RoadRoute, RouteFailure } from '@/types';
 
 const POLYLINE_PRECISION = 6;
@@ -36,10 +36,9 @@ export function parseOsrmResponse(
     return { ok: false, failure: 'unavailable' };
   }
 
-  const getGapM = (stop: Coordinates, [lon, lat]: Position) => getDistanceM(stop, { lat, lon });
   const largestGapM = Math.max(
-    getGapM(from, geometry[0]!),
-    getGapM(to, geometry[geometry.length - 1]!),
+    getDistanceM(from, toCoordinates(geometry[0]!)),
+    getDistanceM(to, toCoordinates(geometry[geometry.length - 1]!)),
     ...response.waypoints.map((waypoint) => waypoint.distance ?? 0),
   );
   if (largestGapM > snapRadiusM) return { ok: false, failure: 'farFromRoad' };

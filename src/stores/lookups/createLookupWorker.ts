@@ -2,7 +2,7 @@ import type { Journey } from '@/types';
 
 import type { ProjectStore } from '../projectStore';
 
-export interface LookupKind<Request> {
+interface LookupKind<Request> {
   listRequests(journey: Journey): Request[];
   /** Equal for requests that would get the same answer. */
   getRequestKey(request: Request): string;
@@ -10,9 +10,9 @@ export interface LookupKind<Request> {
   resolveRequest(projectId: string, request: Request): Promise<boolean>;
 }
 
-export interface LookupWorker {
+interface LookupWorker {
   /** Works through the pending requests, unless it is doing so already. */
-  start(): void;
+  startRequests(): void;
   /** Starts again, including the requests that have failed. */
   retryFailures(): void;
 }
@@ -57,15 +57,15 @@ export function createLookupWorker<Request>(
     isRunning = false;
   }
 
-  function start() {
+  function startRequests() {
     if (!isRunning) void resolvePendingRequests();
   }
 
   return {
-    start,
+    startRequests,
     retryFailures() {
       failedKeys.clear();
-      start();
+      startRequests();
     },
   };
 }

@@ -5,7 +5,8 @@ import { deleteStop } from '@/journey/edits/stopEdits';
 
 import { buildDocument, LISBON, MADRID, PORTO } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { flushPromises, installFakeTimeouts, startTestApp } from '../../../test/startTestApp';
+import { startTestApp } from '../../../test/startTestApp';
+import { flushPromises, installFakeTimeouts } from '../../../test/timers';
 import { FIRST_RETRY_DELAY_MS } from './startLookups';
 
 const PROJECT_ID = 'project-1';

@@ -93,8 +93,8 @@ export function startLookups({ projectStore, geocoder, router, device }: LookupO
 
   const unsubscribers = [
     projectStore.subscribe(() => {
-      nameWorker.start();
-      routeWorker.start();
+      nameWorker.startRequests();
+      routeWorker.startRequests();
     }),
     subscribeToUndo(projectStore, retryFallbacks),
     device.isOnline.subscribe(resetDelayAndRetry),

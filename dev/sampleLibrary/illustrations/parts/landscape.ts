@@ -10,7 +10,7 @@ import {
   translateMarkup,
 } from '../svg';
 
-export function drawCloud({ palette }: Canvas): Markup {
+function drawCloud({ palette }: Canvas): Markup {
   const outline =
     'M-150 0a30 30 0 0 1 42-36a52 52 0 0 1 92-28a44 44 0 0 1 76 22a38 38 0 0 1 56 14a26 26 0 0 1 44 28z';
   return [
@@ -121,7 +121,7 @@ export function drawHills(
 }
 
 /** One faceted peak, 500 units high, with its origin at the centre of its base. */
-export function drawPeak(
+function drawPeak(
   { getRandom, palette, getLitColor }: Canvas,
   color: string,
   hasSnow: boolean,

@@ -9,6 +9,8 @@ import { mapColors } from '@/styles/colors';
 import { createFakeTileSource } from '../../../../dev/fakes/createFakeTileSource';
 import { MADRID } from '../../../../test/builders';
 import { createNodeGraphics } from '../../../../test/graphics/createNodeGraphics';
+import { encodeSolidImage } from '../../../../test/graphics/solidImages';
+import { flushPromises } from '../../../../test/timers';
 import { createMapPainter, type MapScene } from './createMapPainter';
 
 const SIZE = { width: 100, height: 100 };
@@ -26,18 +28,12 @@ beforeAll(async () => {
   ({ skia } = await createNodeGraphics());
 });
 
-const waitForLoads = () => new Promise((resolve) => setImmediate(resolve));
-
 function createFrame(camera: Partial<Camera> = {}) {
   const route = { stopPositions: [], legPositions: [] };
   return createOverviewFrame(route, { ...MADRID, zoom: 8, ...camera });
 }
 
-function encodeSolidImage(color = '#0000FF') {
-  return renderImage(skia, SIZE, 1, (canvas) => canvas.clear(skia.Color(color))).encodeToBytes();
-}
-
-function setUp(tileSource = createTileSource()) {
+function createFixture(tileSource = createTileSource()) {
   const pictures: SkPicture[] = [];
   const painter = createMapPainter(skia, tileSource);
   const scene: MapScene = {
@@ -60,71 +56,73 @@ function setUp(tileSource = createTileSource()) {
 }
 
 function createTileSource() {
-  return createFakeTileSource({ drawTile: (_theme, { z }) => encodeSolidImage(LEVEL_COLORS[z]) });
+  return createFakeTileSource({
+    drawTile: (_theme, { z }) => encodeSolidImage(skia, LEVEL_COLORS[z] ?? '#0000FF', SIZE.width),
+  });
 }
 
 describe('tiles', () => {
   test('draws plain land at once and the tile when it arrives', async () => {
-    const { painter, scene, readCentreColor } = setUp();
+    const { painter, scene, readCentreColor } = createFixture();
 
     painter.setScene(scene);
     expect(readCentreColor()).toBe(mapColors.light.land);
-    await waitForLoads();
+    await flushPromises();
 
     expect(readCentreColor()).toBe(LEVEL_COLORS[8]);
   });
 
   test('draws a coarser level until the finer one arrives', async () => {
-    const { painter, scene, readCentreColor } = setUp();
+    const { painter, scene, readCentreColor } = createFixture();
     painter.setScene(scene);
-    await waitForLoads();
+    await flushPromises();
 
     painter.zoomBy(1, CENTRE);
     expect(readCentreColor()).toBe(LEVEL_COLORS[8]);
-    await waitForLoads();
+    await flushPromises();
 
     expect(readCentreColor()).toBe(LEVEL_COLORS[9]);
   });
 
   test('skips the tiles of frames that a scrub passes over', async () => {
-    const { painter, scene, tileSource } = setUp();
+    const { painter, scene, tileSource } = createFixture();
     painter.setScene(scene);
 
     for (let lon = 0; lon < 100; lon += 2) painter.showFrame(createFrame({ lon }));
-    await waitForLoads();
+    await flushPromises();
 
     expect(tileSource.calls.length).toBeLessThanOrEqual(6);
   });
 
   test('does not request a failed tile again for each frame', async () => {
-    const { painter, scene, tileSource } = setUp(createFakeTileSource());
+    const { painter, scene, tileSource } = createFixture(createFakeTileSource());
     painter.setScene(scene);
-    await waitForLoads();
+    await flushPromises();
     const requestCount = tileSource.calls.length;
 
     painter.showFrame(createFrame());
-    await waitForLoads();
+    await flushPromises();
 
     expect(tileSource.calls).toHaveLength(requestCount);
   });
 
   test('deletes a tile that does not decode', async () => {
     const corruptSource = createFakeTileSource({ drawTile: () => Uint8Array.of(1, 2, 3) });
-    const { painter, scene } = setUp(corruptSource);
+    const { painter, scene } = createFixture(corruptSource);
 
     painter.setScene(scene);
-    await waitForLoads();
+    await flushPromises();
 
     expect(corruptSource.calls).not.toEqual([]);
     expect(corruptSource.cachedTiles.size).toBe(0);
   });
 
   test('draws nothing for a tile that arrives after clearScene', async () => {
-    const { painter, scene, pictures } = setUp();
+    const { painter, scene, pictures } = createFixture();
 
     painter.setScene(scene);
     painter.clearScene();
-    await waitForLoads();
+    await flushPromises();
 
     expect(pictures).toHaveLength(1);
   });
@@ -132,7 +130,7 @@ describe('tiles', () => {
 
 describe('the camera', () => {
   test('stays where the user moved it when only the content changes', () => {
-    const { painter, scene } = setUp();
+    const { painter, scene } = createFixture();
     painter.setScene(scene);
     painter.panBy({ x: 20, y: 0 });
 
@@ -142,7 +140,7 @@ describe('the camera', () => {
   });
 
   test('returns to the camera of a new frame', () => {
-    const { painter, scene } = setUp();
+    const { painter, scene } = createFixture();
     painter.setScene(scene);
     painter.panBy({ x: 20, y: 0 });
 
@@ -152,7 +150,7 @@ describe('the camera', () => {
   });
 
   test('applies scale and wraps the longitude of a tap beyond the antimeridian', () => {
-    const { painter, scene } = setUp();
+    const { painter, scene } = createFixture();
     painter.setScene({ ...scene, scale: 0.5, frame: createFrame({ lon: 180, zoom: 1 }) });
 
     // The world is 512 screen points wide, so 32 points are 22.5 degrees.
