@@ -1,6 +1,6 @@
 import { clamp, easeInOut, getFraction, interpolate } from '@/flyover/interpolation';
 import { projectToWorld } from '@/flyover/mercator';
-import type { MapFrame } from '@/flyover/types';
+import type { MapFrame, Point } from '@/flyover/types';
 import type { Coordinates } from '@/types';
 
 import {
@@ -9,7 +9,7 @@ import {
   getVehicleSprite,
   POINTER_SPRITE_ID,
 } from '../mapStyle';
-import type { MapContent } from '../types';
+import type { MapContent, MarkerProperties } from '../types';
 import { getSeparationZoom } from './markerOverlap';
 
 export interface SpritePlacement extends Coordinates {
@@ -30,16 +30,26 @@ function placeSprite({ lon, lat }: Coordinates, spriteId: string, scale = 1, rot
   return { lon, lat, spriteId, scale, rotationDegrees };
 }
 
+type Marker = MarkerProperties & Coordinates & { point: Point };
+
+/** Every frame reads every marker, so they are projected once. */
+const markersByContent = new WeakMap<MapContent, Marker[]>();
+
+function getMarkers(content: MapContent): Marker[] {
+  const markers =
+    markersByContent.get(content) ??
+    content.markers.features.map(({ properties, geometry }) => {
+      const [lon, lat] = geometry.coordinates as [number, number];
+      return { ...properties, lon, lat, point: projectToWorld(lon, lat) };
+    });
+  markersByContent.set(content, markers);
+  return markers;
+}
+
 /** The sprites of a frame, from bottom to top. */
 export function listSpritePlacements(content: MapContent, frame: MapFrame): SpritePlacement[] {
   const { camera, reachedStopCount, latestMarkerScale, vehicle } = frame;
-  const markers = content.markers.features
-    .slice(0, reachedStopCount + 1)
-    .map(({ properties, geometry }) => {
-      const [lon, lat] = geometry.coordinates as [number, number];
-      const point = projectToWorld(lon, lat);
-      return { ...properties, lon, lat, point };
-    });
+  const markers = getMarkers(content);
   const latestIndex = reachedStopCount - 1;
   const arrivalFraction = clamp(latestMarkerScale, 0, 1);
 
