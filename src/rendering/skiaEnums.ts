@@ -1,7 +1,9 @@
 import type {
+  AlphaType,
   BlendMode,
   BlurStyle,
   ClipOp,
+  ColorType,
   FilterMode,
   MipmapMode,
   PaintStyle,
@@ -17,10 +19,13 @@ import type {
 
 // Importing Skia's enums as values would load its native module, which Node lacks.
 // The compiler checks each value against the enum member in its annotation.
+export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
+export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_SOURCE_OVER: BlendMode.SrcOver = 3;
 export const BLUR_NORMAL: BlurStyle.Normal = 0;
 export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
+export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
 export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;

@@ -1,10 +1,11 @@
-import type { AlphaType, ColorType, SkSurface } from '@shopify/react-native-skia';
+import type { SkSurface } from '@shopify/react-native-skia';
 
 import type { Schedule } from '@/flyover/buildSchedule';
 import { getFrameCount } from '@/flyover/buildTiming';
 import { VIDEO_PIXEL_RATIO } from '@/flyover/frameLayout';
 import { getFrameState } from '@/flyover/getFrameState';
 import type { FrameState } from '@/flyover/types';
+import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888 } from '@/rendering/skiaEnums';
 import type { FrameRate } from '@/types';
 
 import type { Services } from '../Services';
@@ -15,10 +16,6 @@ import { getVideoFormat } from './videoFormat';
 
 /** The loop reports progress and lets the UI handle touches this often. */
 const YIELD_INTERVAL_MS = 150;
-
-// Importing Skia's enums as values would load its native module, which Node lacks.
-const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
-const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
 
 export interface EncodeVideoOptions {
   services: Pick<Services, 'graphics' | 'videoEncoder'>;
