@@ -3,8 +3,11 @@ import 'react-native-gesture-handler/jestSetup';
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 configure({ asyncUtilTimeout: 10_000 });
+// Jest's views have no native tag, so Reanimated would warn about every animated ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // Each mock below is the one that its library documents for Jest, which has no native views.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
