@@ -4,7 +4,6 @@ import { spacing } from '@/styles/tokens';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 export interface SheetAction extends Pick<
   ListRowProps,
@@ -22,10 +21,7 @@ interface ActionSheetProps {
 
 export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
   return (
-    <Sheet onClose={onClose} closeLabel="Cancel">
-      <Text role="heading" variant="heading" numberOfLines={2}>
-        {title}
-      </Text>
+    <Sheet title={title} onClose={onClose} closeLabel="Cancel">
       <View style={styles.actions}>
         {actions.map(({ onPress, ...action }) => (
           <ListRow

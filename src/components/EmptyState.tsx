@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const ILLUSTRATION_HEIGHT_SHARE = 0.32;
 
 interface EmptyStateProps {
   /** An icon's name, or an illustration that fills a square. */
@@ -20,6 +22,7 @@ interface EmptyStateProps {
 
 /** Fills the space of content that is empty, unavailable or failed. */
 export function EmptyState({ icon, title, message, tone = 'accent', children }: EmptyStateProps) {
+  const windowHeight = useWindowDimensions().height;
   return (
     <View style={styles.container}>
       {typeof icon === 'string' ? (
@@ -27,7 +30,9 @@ export function EmptyState({ icon, title, message, tone = 'accent', children }: 
           <Icon name={icon} size={44} color={tone} />
         </View>
       ) : (
-        <View style={styles.illustration}>{icon}</View>
+        <View style={[styles.illustration, { height: windowHeight * ILLUSTRATION_HEIGHT_SHARE }]}>
+          {icon}
+        </View>
       )}
       <Text role="heading" variant="headline" style={styles.text}>
         {title}
@@ -60,7 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   illustration: {
-    width: '80%',
     aspectRatio: 1,
     marginBottom: spacing.lg,
     borderRadius: radii.hero,

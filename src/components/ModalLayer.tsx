@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { create } from 'zustand';
 
@@ -36,6 +36,8 @@ interface ModalLayerProps {
 export function ModalLayer({ children, onDismiss }: ModalLayerProps) {
   useModalRegistration();
   useBackButton(onDismiss);
+  // An open keyboard would cover a sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

@@ -4,7 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/styles/colors';
@@ -12,10 +12,14 @@ import { durations, radii, spacing } from '@/styles/tokens';
 
 import { Button } from './Button';
 import { ModalLayer } from './ModalLayer';
+import { Text } from './Text';
 
 const ANIMATION = { duration: durations.sheetMs };
 
 interface SheetProps {
+  title?: string;
+  /** Shown below `title`. */
+  description?: string;
   children: ReactNode;
   /** Called once the sheet has slid away; the parent then unmounts it. */
   onClose: () => void;
@@ -36,11 +40,16 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+/** Decorative, unlike the library's handle: the last button closes the sheet. */
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
 /**
  * A bottom sheet as high as its content, open while mounted. The content renders outside the
  * navigator, so it takes callbacks instead of using navigation hooks.
  */
-export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
+export function Sheet({ title, description, children, onClose, closeLabel = 'Done' }: SheetProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -68,7 +77,7 @@ export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
         maxDynamicContentSize={height - insets.top - spacing.xl}
         backdropComponent={SheetBackdrop}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        handleComponent={SheetHandle}
         onClose={onClose}
       >
         <BottomSheetScrollView
@@ -78,6 +87,14 @@ export function Sheet({ children, onClose, closeLabel = 'Done' }: SheetProps) {
             { paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
+          {title !== undefined && (
+            <View style={styles.titles}>
+              <Text role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {description !== undefined && <Text color="textSecondary">{description}</Text>}
+            </View>
+          )}
           {children}
           <Button
             label={closeLabel}
@@ -97,6 +114,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.hero,
     borderRadius: 0,
   },
-  handle: { width: 40, height: 5, backgroundColor: colors.track },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.track,
+  },
+  titles: { gap: spacing.xs },
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, gap: spacing.lg },
 });

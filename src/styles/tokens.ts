@@ -24,6 +24,7 @@ export const typography = {
   row: { fontFamily: fontFamilies.extraBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.3 },
   body: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  bodySmall: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.bold, fontSize: 13, lineHeight: 18 },
   label: {

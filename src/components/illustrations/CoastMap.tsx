@@ -23,7 +23,7 @@ export function CoastMap() {
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
       <Rect width={360} height={360} fill={water} />
-      <Path d={LAND_PATH} stroke={illustratedMapColors.shallows} strokeWidth={22} />
+      <Path d={LAND_PATH} fill="none" stroke={illustratedMapColors.shallows} strokeWidth={22} />
       <Path d={LAND_PATH} fill={land} />
       <Path d={PARK_PATH} fill={illustratedMapColors.park} />
       <Path d={ROAD_PATH} fill="none" stroke={illustratedMapColors.road} strokeWidth={3} />

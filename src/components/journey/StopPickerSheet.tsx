@@ -32,10 +32,7 @@ export function StopPickerSheet({
   const stops = journey.stops.filter((stop) => stop.id !== excludedStopId);
 
   return (
-    <Sheet onClose={onClose} closeLabel="Cancel">
-      <Text role="heading" variant="heading">
-        Move to which stop?
-      </Text>
+    <Sheet title="Move to which stop?" onClose={onClose} closeLabel="Cancel">
       <View>
         {stops.map((stop) => {
           const dates = formatStopDates(stop, formatter);
@@ -75,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 60,
+    minHeight: 56,
     paddingVertical: spacing.xs,
   },
   labels: { flex: 1 },

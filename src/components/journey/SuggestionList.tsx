@@ -11,7 +11,7 @@ import { spacing } from '@/styles/tokens';
 import type { Journey } from '@/types';
 
 import { Button } from '../Button';
-import { SuggestionCard } from './SuggestionCard';
+import { Notice } from '../Notice';
 
 interface SuggestionListProps {
   projectId: string;
@@ -37,16 +37,18 @@ export function SuggestionList({ projectId, previewCount = 2 }: SuggestionListPr
       {(isExpanded ? suggestions : suggestions.slice(0, previewCount)).map((suggestion) => {
         const { message, actionLabel, doneMessage } = describeSuggestion(journey, suggestion);
         return (
-          <SuggestionCard
+          <Notice
             key={suggestion.id}
             message={message}
-            actionLabel={actionLabel}
-            onAccept={() =>
-              applyEdit(
-                (current, context) => applySuggestion(current, suggestion, context),
-                doneMessage,
-              )
-            }
+            tone="accent"
+            action={{
+              label: actionLabel,
+              onPress: () =>
+                applyEdit(
+                  (current, context) => applySuggestion(current, suggestion, context),
+                  doneMessage,
+                ),
+            }}
             onDismiss={() =>
               updateProject({ dismissedSuggestionIds: [...dismissedIds, suggestion.id] })
             }

@@ -64,17 +64,14 @@ export function DateRangeSheet({ days, onSelect, onClose }: DateRangeSheetProps)
   }
 
   return (
-    <Sheet onClose={onClose} closeLabel="Cancel">
-      <View>
-        <Text role="heading" variant="heading">
-          When was your trip?
-        </Text>
-        <Text color="textSecondary">
-          {range
-            ? formatter.formatDateRange(range, 'longYear')
-            : 'Tap the first day, then the last.'}
-        </Text>
-      </View>
+    <Sheet
+      title="When was your trip?"
+      description={
+        range ? formatter.formatDateRange(range, 'longYear') : 'Tap the first day, then the last.'
+      }
+      onClose={onClose}
+      closeLabel="Cancel"
+    >
       <View style={styles.monthBar}>
         <IconButton
           icon="chevron-double-left"

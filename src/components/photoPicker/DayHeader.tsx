@@ -28,7 +28,13 @@ export function DayHeader({ day, title, selectionStore, onSelectDay }: DayHeader
 
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="row" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="row"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </Text>
       {assets.length > 0 && (

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { useApp } from '@/stores/AppContext';
 import { colors } from '@/styles/colors';
@@ -16,7 +16,7 @@ interface LibraryPlaceholderProps {
 export function LibraryPlaceholder({ status, isLimited }: LibraryPlaceholderProps) {
   const { refreshPermission } = useApp().libraryStore.getState();
   return (
-    <View style={styles.container}>
+    <ScrollView contentContainerStyle={styles.content}>
       {status === 'loading' && (
         <ActivityIndicator aria-label="Loading your photos" size="large" color={colors.accent} />
       )}
@@ -27,7 +27,7 @@ export function LibraryPlaceholder({ status, isLimited }: LibraryPlaceholderProp
           title="We couldn’t load your photos"
           message="Your photo library didn’t answer. Give it a moment, then try again."
         >
-          <Button label="Try again" icon="refresh" onPress={refreshPermission} />
+          <Button label="Retry" icon="refresh" onPress={refreshPermission} />
         </EmptyState>
       )}
       {status === 'complete' && (
@@ -41,10 +41,10 @@ export function LibraryPlaceholder({ status, isLimited }: LibraryPlaceholderProp
           }
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
 });

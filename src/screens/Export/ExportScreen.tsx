@@ -53,7 +53,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
           tone="accent"
           title="Add another stop"
           text={`A video needs at least ${MIN_EXPORT_STOP_COUNT} stops, so that it has a route to follow.`}
-          actions={[{ label: 'Back to your trip', onPress: onBack }]}
+          actions={[{ label: 'Back to your reel', onPress: onBack }]}
           onBack={onBack}
         />
       );

@@ -21,14 +21,14 @@ function describeStoppedJob({ error, fps }: ExportJob, journey: Journey): Messag
         icon: 'movie-off-outline',
         tone: 'accent',
         title: 'Export cancelled',
-        text: 'No video was saved. Your trip is just as you left it.',
+        text: 'No video was saved. Your reel is unchanged.',
       };
     case 'interrupted':
       return {
         icon: 'pause',
         tone: 'warning',
         title: 'The export was interrupted',
-        text: 'Milereel has to stay open while it makes your video. Your trip is safe.',
+        text: 'Milereel has to stay open while it makes your video. Your reel is safe.',
       };
     case 'storageFull': {
       const requiredBytes = getRequiredBytes(buildTiming(journey).durationSeconds, fps);

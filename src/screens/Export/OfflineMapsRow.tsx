@@ -9,7 +9,7 @@ import type { ProjectDocument } from '@/types';
 function describeOfflineMaps(isSaved: boolean, progress: number | null): string {
   if (progress !== null) return `Saving the maps… ${Math.floor(progress * 100)}%`;
   return isSaved
-    ? 'This trip’s maps are saved on your phone.'
+    ? 'This reel’s maps are saved on your phone.'
     : 'Preview and export without a connection.';
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -20,6 +20,8 @@ import { MAX_PHOTO_COUNT } from '@/types';
 import { TimelineIllustration } from './TimelineIllustration';
 import { VideoIllustration } from './VideoIllustration';
 
+const ILLUSTRATION_HEIGHT_SHARE = 0.43;
+
 const STEPS = [
   {
     Illustration: PhotoGridIllustration,
@@ -38,7 +40,7 @@ const STEPS = [
   },
   {
     Illustration: VideoIllustration,
-    title: 'Share the film',
+    title: 'Share the video',
     text: 'Export it vertical for stories or horizontal for the big screen. It is made right on your phone.',
   },
 ];
@@ -47,6 +49,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
   const { updateSettings } = useSettings();
   const [stepIndex, setStepIndex] = useState(0);
   const { Illustration, title, text } = STEPS[stepIndex]!;
+  const illustrationHeight = useWindowDimensions().height * ILLUSTRATION_HEIGHT_SHARE;
   const isLastStep = stepIndex === STEPS.length - 1;
 
   const markGuideSeen = useEffectEvent(() => updateSettings({ seenGuide: true }));
@@ -77,7 +80,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
   return (
     <Screen header={<ScreenHeader onBack={navigation.goBack} />} footer={footer}>
       <GestureDetector gesture={createPagingGesture(changeStep)}>
-        <View collapsable={false} style={styles.illustration}>
+        <View collapsable={false} style={[styles.illustration, { height: illustrationHeight }]}>
           <Animated.View
             key={stepIndex}
             entering={FadeIn.duration(durations.sheetMs)}
@@ -110,8 +113,6 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
 
 const styles = StyleSheet.create({
   illustration: {
-    width: '100%',
-    aspectRatio: 0.92,
     borderRadius: radii.hero,
     overflow: 'hidden',
     backgroundColor: colors.accentContainer,

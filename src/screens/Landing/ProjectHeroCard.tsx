@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -11,6 +11,8 @@ import { radii, shadows, sizes, spacing } from '@/styles/tokens';
 import { ProjectCover } from './ProjectCover';
 import type { ProjectCardProps } from './ProjectRow';
 
+const CARD_HEIGHT_SHARE = 0.45;
+
 export function ProjectHeroCard({
   summary,
   description,
@@ -18,18 +20,20 @@ export function ProjectHeroCard({
   onShowMenu,
   onPlay,
 }: ProjectCardProps & { onPlay: () => void }) {
+  const minHeight = useWindowDimensions().height * CARD_HEIGHT_SHARE;
   const canPlay = summary.stopCount > 0;
   return (
     <View style={styles.container}>
       <Touchable
         aria-label={`${summary.title}, ${description}`}
         onPress={onOpen}
-        style={styles.card}
+        style={[styles.card, { minHeight }]}
       >
         <ProjectCover assetUri={summary.coverAssetUri} style={styles.cover} />
         <LinearGradient
           colors={[colors.scrimClear, colors.scrimStrong]}
-          locations={[0, 0.6]}
+          // Dark enough behind the first line for a contrast of 4.5 on a white photo.
+          locations={[0, 0.45]}
           style={[styles.labels, canPlay && styles.labelsAboveButton]}
         >
           <Text variant="label" color="textInverse">
@@ -63,7 +67,7 @@ export function ProjectHeroCard({
 
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.screen },
-  card: { minHeight: 380, justifyContent: 'flex-end', borderRadius: radii.hero, ...shadows.card },
+  card: { justifyContent: 'flex-end', borderRadius: radii.hero, ...shadows.card },
   cover: { ...StyleSheet.absoluteFill, borderRadius: radii.hero },
   labels: {
     gap: spacing.xs,

@@ -54,20 +54,20 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
       />
       <View style={styles.privacyCard}>
         <Icon name="shield-check" size={32} color="accent" />
-        <Text variant="row">Your photos stay here</Text>
+        <Text role="heading" variant="row">
+          Your photos stay here
+        </Text>
         <Text color="textSecondary">
           No account and no uploads. Only the positions of your stops and what you search for are
           sent, to find place names, roads and maps.
         </Text>
       </View>
       {isChoosingVehicle && (
-        <Sheet onClose={() => setIsChoosingVehicle(false)}>
-          <Text role="heading" variant="heading">
-            Default vehicle
-          </Text>
-          <Text color="textSecondary">
-            New reels use it wherever your photos don’t show how you travelled.
-          </Text>
+        <Sheet
+          title="Default vehicle"
+          description="New reels use it wherever your photos don’t show how you travelled."
+          onClose={() => setIsChoosingVehicle(false)}
+        >
           <VehiclePicker
             value={settings.defaultVehicle}
             onChange={(defaultVehicle) => updateSettings({ defaultVehicle })}

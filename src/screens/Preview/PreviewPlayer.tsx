@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { isSameJourneyOnMap } from '@/components/map/isSameJourneyOnMap';
+import { MapHint } from '@/components/map/MapHint';
 import { useMapContent } from '@/components/map/useMapContent';
 import { areListsEqual, useStableValue } from '@/components/map/useStableValue';
-import { Text } from '@/components/Text';
 import { buildSchedule } from '@/flyover/buildSchedule';
 import type { VideoFonts } from '@/rendering/types';
 import { colors, mapColors } from '@/styles/colors';
@@ -82,13 +82,7 @@ export function PreviewPlayer({ document, fonts, onClose, onExport }: PreviewPla
         ) : (
           <ActivityIndicator aria-label="Loading the preview" color={colors.accent} />
         )}
-        {!canExport && (
-          <View style={styles.hint}>
-            <Text variant="captionStrong" color="textInverse">
-              {EXPORT_DISABLED_REASON}
-            </Text>
-          </View>
-        )}
+        {!canExport && <MapHint text={EXPORT_DISABLED_REASON} style={styles.hint} />}
       </Pressable>
       <View style={[styles.row, styles.toolbar, getAbsoluteStyle(layout.toolbar)]}>
         <IconButton icon="close" label="Close preview" variant="floating" onPress={onClose} />
@@ -114,13 +108,5 @@ const styles = StyleSheet.create({
   stage: { justifyContent: 'center', overflow: 'hidden', borderRadius: radii.card },
   row: { flexDirection: 'row', alignItems: 'center' },
   toolbar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
-  hint: {
-    position: 'absolute',
-    bottom: spacing.xxl + spacing.sm,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.scrimStrong,
-  },
+  hint: { bottom: spacing.xxl + spacing.sm },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
 import { LIMIT_MESSAGES } from '@/stores/describeSaveError';
 import type { Photo } from '@/types';
 
@@ -22,10 +21,7 @@ interface AddPhotosSheetProps {
 export function AddPhotosSheet(props: AddPhotosSheetProps) {
   const { unplacedPhotos, addedUris, isProjectFull, onToggle, onOpenLibrary, onClose } = props;
   return (
-    <Sheet onClose={onClose}>
-      <Text role="heading" variant="heading">
-        Add photos
-      </Text>
+    <Sheet title="Add photos" onClose={onClose}>
       <ListRow
         icon="image-multiple-outline"
         label="From your library"

@@ -44,10 +44,7 @@ export function MarkerOverrideField({ projectMarker, ...pickerProps }: MarkerOve
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
       {isChoosing && (
-        <Sheet onClose={() => setIsChoosing(false)}>
-          <Text role="heading" variant="heading">
-            Marker for this stop
-          </Text>
+        <Sheet title="Marker for this stop" onClose={() => setIsChoosing(false)}>
           <MarkerPicker {...pickerProps} />
           <SwitchRow
             label="Same as reel"

@@ -3,13 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createPagingGesture } from '@/components/createPagingGesture';
 import { IconButton } from '@/components/IconButton';
+import { ModalLayer } from '@/components/ModalLayer';
 import { Text } from '@/components/Text';
-import { useBackButton } from '@/components/useBackButton';
 import { colors } from '@/styles/colors';
 import { durations, spacing } from '@/styles/tokens';
 
@@ -24,16 +23,15 @@ export function PhotoViewer({ assetUris, initialIndex, onClose }: PhotoViewerPro
   const [index, setIndex] = useState(initialIndex);
   const lastIndex = assetUris.length - 1;
   const position = `${index + 1} of ${assetUris.length}`;
-  useBackButton(onClose);
 
   function changePhoto(offset: number) {
     setIndex((current) => Math.max(0, Math.min(lastIndex, current + offset)));
   }
 
   return (
-    <Portal>
+    <ModalLayer onDismiss={onClose}>
       <StatusBar style="light" />
-      <SafeAreaView role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.viewer}>
+      <SafeAreaView style={styles.viewer}>
         <View style={styles.bar}>
           <IconButton icon="close" label="Close photo" variant="onDark" onPress={onClose} />
         </View>
@@ -68,7 +66,7 @@ export function PhotoViewer({ assetUris, initialIndex, onClose }: PhotoViewerPro
           />
         </View>
       </SafeAreaView>
-    </Portal>
+    </ModalLayer>
   );
 }
 

@@ -92,6 +92,6 @@ export function StopForm(props: StopFormProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg, gap: spacing.lg },
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg, gap: spacing.md },
   fields: { gap: spacing.sm },
 });

@@ -2,16 +2,17 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MapHint } from '@/components/map/MapHint';
 import { PinMap } from '@/components/map/PinMap';
-import { Text } from '@/components/Text';
 import { useApp } from '@/stores/AppContext';
-import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/tokens';
 import type { Coordinates, MapTheme } from '@/types';
 
 import { SEARCH_BAR_HEIGHT } from './SearchBar';
 
-const MAP_HEIGHT_SHARE = 0.38;
+const MAP_HEIGHT_SHARE = 0.34;
+/** Room for the zoom buttons and the map credit. */
+const MIN_HEIGHT_BELOW_BAR = 128;
 
 interface StopMapProps {
   pin: Coordinates | null;
@@ -26,7 +27,8 @@ interface StopMapProps {
 export function StopMap({ pin, focus, theme, isCollapsed, onPress }: StopMapProps) {
   const { device } = useApp().services;
   const barBottom = useSafeAreaInsets().top + SEARCH_BAR_HEIGHT;
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE + radii.hero;
+  const preferredHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE;
+  const mapHeight = Math.max(preferredHeight, barBottom + MIN_HEIGHT_BELOW_BAR) + radii.hero;
   const [hasTapped, setHasTapped] = useState(false);
 
   function handlePress(coordinates: Coordinates) {
@@ -49,11 +51,7 @@ export function StopMap({ pin, focus, theme, isCollapsed, onPress }: StopMapProp
         style={{ height: mapHeight }}
       />
       {!hasTapped && !isCollapsed && (
-        <View style={styles.hint}>
-          <Text variant="captionStrong" color="textInverse" maxFontSizeMultiplier={1}>
-            Tap the map to {pin ? 'move the' : 'drop a'} pin
-          </Text>
-        </View>
+        <MapHint text={pin ? 'Tap to move the pin' : 'Tap to drop a pin'} style={styles.hint} />
       )}
     </View>
   );
@@ -61,14 +59,5 @@ export function StopMap({ pin, focus, theme, isCollapsed, onPress }: StopMapProp
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  hint: {
-    position: 'absolute',
-    bottom: radii.hero + spacing.xxl,
-    alignSelf: 'center',
-    pointerEvents: 'none',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.scrimStrong,
-  },
+  hint: { bottom: radii.hero + spacing.xxl },
 });

@@ -8,7 +8,7 @@ import { toLocalTime } from '@/journey/localTime';
 import { formatCoordinates } from '@/journey/naming/coordinateText';
 import { truncateCharacters } from '@/journey/text';
 import { useApp } from '@/stores/AppContext';
-import { sizes, spacing, typography } from '@/styles/tokens';
+import { spacing, typography } from '@/styles/tokens';
 import { type Coordinates, MAX_NAME_LENGTH } from '@/types';
 
 import type { StopDraftEditor } from './useStopDraft';
@@ -53,7 +53,9 @@ export function StopNameField(props: StopNameFieldProps) {
           onFocus={() => onFocusChange(true)}
           onBlur={() => onFocusChange(false)}
           maxFontSizeMultiplier={1.3}
+          multiline
           returnKeyType="done"
+          submitBehavior="blurAndSubmit"
           style={[inputStyle, styles.input]}
         />
         <IconButton
@@ -70,10 +72,7 @@ export function StopNameField(props: StopNameFieldProps) {
   );
 }
 
-// A line height misplaces the text of a single-line input on iOS.
-const { lineHeight, ...headingFont } = typography.heading;
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  input: { ...headingFont, minHeight: sizes.touchTarget },
+  input: { ...typography.heading, paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });

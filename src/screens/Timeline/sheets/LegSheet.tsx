@@ -46,6 +46,7 @@ export function LegSheet({ projectId, legId, onClose }: ProjectSheetProps & { le
           aria-label={`${fromName} to ${toName}`}
           variant="label"
           color="textTertiary"
+          numberOfLines={3}
         >
           {fromName} → {toName}
         </Text>

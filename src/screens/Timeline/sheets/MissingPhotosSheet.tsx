@@ -48,15 +48,15 @@ export function MissingPhotosSheet({ projectId, onClose }: ProjectSheetProps) {
   }
 
   return (
-    <Sheet onClose={onClose}>
-      <Text role="heading" variant="heading">
-        Missing photos
-      </Text>
-      <Text color="textSecondary">
-        {isAccessLimited
+    <Sheet
+      title="Missing photos"
+      description={
+        isAccessLimited
           ? 'These were deleted from your library, or aren’t among the photos you’ve shared with Milereel. The video leaves them out.'
-          : 'These were deleted from your library, so the video leaves them out. Restore them there and they come back by themselves.'}
-      </Text>
+          : 'These were deleted from your library, so the video leaves them out. Restore them there and they come back by themselves.'
+      }
+      onClose={onClose}
+    >
       <View style={styles.list}>
         {groups.map(({ key, name, photos }) => (
           <View key={key} style={styles.row}>

@@ -30,10 +30,7 @@ export function ReelStyleSheet({ projectId, onClose }: ProjectSheetProps) {
   const overrideCount = journey.stops.filter((stop) => stop.markerOverride !== null).length;
 
   return (
-    <Sheet onClose={onClose}>
-      <Text role="heading" variant="heading">
-        Style
-      </Text>
+    <Sheet title="Style" onClose={onClose}>
       <Section title="Markers">
         <MarkerPicker value={project} onChange={updateProject} assetUri={previewPhoto?.assetUri} />
         {overrideCount > 0 && (

@@ -49,7 +49,7 @@ export function Connector({ insertIndex, leg }: ConnectorProps) {
           </View>
         </RailSlot>
         {!leg && (
-          <Text color="textSecondary" style={styles.endLabel}>
+          <Text variant="bodySmall" color="textSecondary" style={styles.endLabel}>
             {endLabel}
           </Text>
         )}
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   button: { flexDirection: 'row', alignItems: 'center' },
   endButton: { flex: 1 },
-  endLabel: { flex: 1, fontSize: 14 },
+  endLabel: { flex: 1 },
   disc: {
     width: 28,
     height: 28,

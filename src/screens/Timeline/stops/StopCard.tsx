@@ -50,7 +50,7 @@ export function StopCard({ stop, isDragged, isDropTarget }: StopCardProps) {
           </Text>
         </View>
         {photos.length > 0 && <ThumbnailStrip photos={photos} />}
-        {stop.caption !== '' && <Text style={styles.caption}>{stop.caption}</Text>}
+        {stop.caption !== '' && <Text variant="bodySmall">{stop.caption}</Text>}
       </View>
     </Touchable>
   );
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, pointerEvents: 'none' },
   titles: { gap: 2 },
   name: { marginRight: 2 * sizes.touchTarget - spacing.lg },
-  caption: { fontSize: 14, lineHeight: 19 },
 });
