@@ -11,6 +11,7 @@ import { createControls } from './createControls';
 import { createDevDatabase } from './createDevDatabase';
 import { createDevGraphics } from './createDevGraphics';
 import { createFakes } from './createFakes';
+import { imitatePhone } from './imitatePhone';
 
 const PERMISSION_KEY = 'dev.photoPermission';
 
@@ -26,6 +27,7 @@ function notifyDesktopFrame() {
 }
 
 export async function startApp() {
+  imitatePhone();
   const graphics = createDevGraphics();
   const fakes = await createFakes(graphics);
   const database = createDevDatabase();
