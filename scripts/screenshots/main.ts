@@ -31,8 +31,11 @@ async function runScenario({ options, run }: Scenario, outputDirectory: string) 
 
   async function capture(name: string) {
     const filePath = path.join(outputDirectory, `${name}.png`);
-    await waitUntilSettled(app.page);
-    await app.page.screenshot({ path: filePath });
+    // A load that starts during the screenshot would leave a map half drawn.
+    do {
+      await waitUntilSettled(app.page);
+      await app.page.screenshot({ path: filePath });
+    } while ((await app.controls.getPendingLoadCount()) > 0);
     console.log(filePath);
   }
 

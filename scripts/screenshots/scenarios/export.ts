@@ -106,13 +106,16 @@ export const scenarios: Scenario[] = [
     async run({ page, controls, rotate, capture }) {
       await openExport(page);
       await pressButton(page, 'Export video');
-      await waitForText(page, /On the way to/);
+      await waitForText(page, 'At Henningsvær');
       await controls.suspendCalls('videoEncoder');
       await capture('export-rendering');
       await pressButton(page, 'Back');
       await capture('export-leave-prompt');
       await pressButton(page, 'Keep going');
       await rotate();
+      await controls.resumeCalls('videoEncoder');
+      await waitForText(page, 'At Reine');
+      await controls.suspendCalls('videoEncoder');
       await capture('export-rendering-landscape');
       await controls.resumeCalls('videoEncoder');
       await waitForVideo(page);

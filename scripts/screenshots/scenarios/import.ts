@@ -55,7 +55,7 @@ export const scenarios: Scenario[] = [
       await controls.setLibraryState({ assets: assets.filter((asset) => !asset.location) });
       await capture('import-library-failed');
       await controls.setFailure('photoLibrary', null);
-      await pressButton(page, 'Try again');
+      await pressButton(page, 'Retry');
       await page.getByRole('checkbox').first().click();
       await pressButton(page, /^Build route/);
       await page.getByText('No locations in these photos').waitFor();

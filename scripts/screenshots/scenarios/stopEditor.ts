@@ -1,10 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { movePhotos } from '../../../src/journey/edits/photoEdits';
+import { chooseOption } from '../../../test/e2e/support/chooseOption';
 import { pressButton } from '../../../test/e2e/support/pressButton';
 import type { Scenario } from '../Scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'photos',
-    options: { projects: ['portugal'] },
+    options: {
+      permission: 'full',
+      async setUp(controls) {
+        const document = await controls.buildSampleDocument('portugal');
+        const { journey, project } = document;
+        const context = { createId: randomUUID, defaultVehicle: project.defaultVehicle };
+        // More photos than a stop plays.
+        const photoIds = journey.photos
+          .slice(0, 7)
+          .flatMap(({ id, lat }) => (lat === null ? [] : id));
+        document.journey = movePhotos(journey, photoIds, journey.stops[0]!.id, context);
+        await controls.saveDocument(document);
+      },
+    },
     async run({ page, capture }) {
       await pressButton(page, /^Lisbon to Madeira/);
       await pressButton(page, /^Stop 1: /);
@@ -25,9 +42,13 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Done');
       await pressButton(page, /^Marker, /);
       await capture('stop-editor-marker-default');
-      await page.getByRole('radio', { name: 'Emoji' }).click();
+      await chooseOption(page, 'Emoji');
       await capture('stop-editor-marker');
       await pressButton(page, 'Done');
+      await page
+        .getByLabel('Caption')
+        .fill(`${'Custard tarts and steep streets. '.repeat(2)}Then tram 28 🚋🚋🚋`);
+      await capture('stop-editor-caption-limit');
       await pressButton(page, 'Back');
       await capture('stop-editor-unsaved');
     },

@@ -1,4 +1,7 @@
+import type { Page } from 'playwright-core';
+
 import type { ProjectDocument } from '../../../src/types';
+import { chooseOption } from '../../../test/e2e/support/chooseOption';
 import type { AppOptions } from '../../../test/e2e/support/openApp';
 import { pressButton } from '../../../test/e2e/support/pressButton';
 import {
@@ -34,6 +37,11 @@ function keepFirstStops({ project, journey }: ProjectDocument, stopCount: number
   );
 }
 
+async function dismissSuggestion(page: Page) {
+  await pressButton(page, /^Dismiss/);
+  await page.getByText('Place them').waitFor({ state: 'detached' });
+}
+
 const captionedTrip = editSampleTrip(({ journey }) => {
   journey.stops[0]!.caption = 'Up the hill on tram 28, then custard tarts';
 });
@@ -45,7 +53,7 @@ export const scenarios: Scenario[] = [
     async run({ page, capture }) {
       await openTimeline(page);
       await capture('timeline-suggestion');
-      await pressButton(page, /^Dismiss/);
+      await dismissSuggestion(page);
       await capture('timeline');
       await scrollTimeline(page, 620);
       await capture('timeline-scrolled');
@@ -54,6 +62,7 @@ export const scenarios: Scenario[] = [
       await movePointer(page, { x: 340, y: 200 });
       await capture('timeline-dragging-stop');
       await page.mouse.up();
+      await page.getByText(/is now stop/).waitFor();
       await capture('timeline-undo');
       await scrollTimeline(page, 10_000);
       await capture('timeline-end');
@@ -90,6 +99,11 @@ export const scenarios: Scenario[] = [
       await capture('timeline-menu');
       await pressButton(page, /^Group stops/);
       await capture('timeline-grouping');
+      await pressButton(page, 'Done');
+      await pressButton(page, 'More options');
+      await pressButton(page, /^Add photos, /);
+      await page.getByText('Choose photos').waitFor();
+      await capture('timeline-add-photos');
     },
   },
   {
@@ -97,14 +111,13 @@ export const scenarios: Scenario[] = [
     options: captionedTrip,
     async run({ page, controls, capture }) {
       await openTimeline(page);
-      await pressButton(page, /^Dismiss/);
-      await page.getByText('Place them').waitFor({ state: 'detached' });
+      await dismissSuggestion(page);
       await pressButton(page, /^Leg 1:/);
       await capture('leg-sheet');
-      await page.getByRole('radio', { name: 'Plane' }).click();
+      await chooseOption(page, 'Plane');
       await capture('leg-sheet-road-disabled');
       await controls.setOnline(false);
-      await page.getByRole('radio', { name: 'Car' }).click();
+      await chooseOption(page, 'Car');
       await page.getByText(/You’re offline/).waitFor();
       await capture('leg-sheet-fallback');
       await pressButton(page, 'Done');
@@ -123,8 +136,8 @@ export const scenarios: Scenario[] = [
       await openTimeline(page);
       await pressButton(page, 'Style');
       await capture('style-sheet');
-      await page.getByRole('radio', { name: 'Emoji' }).click();
-      await page.getByRole('radio', { name: 'Dark' }).click();
+      await chooseOption(page, 'Emoji');
+      await chooseOption(page, 'Dark');
       await capture('style-sheet-emoji');
       await pressButton(page, 'More emoji');
       await capture('emoji-picker');

@@ -1,14 +1,13 @@
 import type { Page } from 'playwright-core';
 
-const QUIET_PERIOD_MS = 300;
-/** A busy page can spend the whole quiet period in one task, so frames are counted too. */
-const QUIET_FRAME_COUNT = 6;
+/** A busy page can spend `durationMs` in one task, so its idle periods are counted too. */
+const QUIET_PERIOD = { durationMs: 300, idleCount: 5 };
 const TIMEOUT_MS = 120_000;
 
 /** Resolves once no tile, photo or font is loading and the document has stopped changing. */
 export async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(
-    async ({ quietPeriodMs, quietFrameCount, timeoutMs }) => {
+    async ({ durationMs, idleCount, timeoutMs }) => {
       const deadline = Date.now() + timeoutMs;
       let hasMutated = false;
       const observer = new MutationObserver(() => (hasMutated = true));
@@ -19,19 +18,26 @@ export async function waitUntilSettled(page: Page): Promise<void> {
         subtree: true,
       });
 
-      let quietSince = Date.now();
-      let frameCount = 0;
-      while (Date.now() - quietSince < quietPeriodMs || frameCount < quietFrameCount) {
+      let quiet = { startedAt: Date.now(), idleCount: 0 };
+      while (Date.now() - quiet.startedAt < durationMs || quiet.idleCount < idleCount) {
         if (Date.now() > deadline) throw new Error(`The page did not settle in ${timeoutMs} ms`);
         await new Promise(requestAnimationFrame);
-        frameCount += 1;
-        const isLoading =
-          window.controls!.getPendingLoadCount() > 0 ||
-          Array.from(document.images).some((image) => !image.complete && image.loading !== 'lazy');
-        if (isLoading || hasMutated) [quietSince, frameCount, hasMutated] = [Date.now(), 0, false];
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+
+        // A lazy image loads only near the viewport.
+        const isImageLoading = Array.from(document.images).some((image) => {
+          const { top, bottom, left, right } = image.getBoundingClientRect();
+          return (
+            !image.complete && bottom > 0 && top < innerHeight && right > 0 && left < innerWidth
+          );
+        });
+        const isBusy = hasMutated || isImageLoading || window.controls!.getPendingLoadCount() > 0;
+        hasMutated = false;
+        if (isBusy) quiet = { startedAt: Date.now(), idleCount: 0 };
+        else quiet.idleCount += 1;
       }
       observer.disconnect();
     },
-    { quietPeriodMs: QUIET_PERIOD_MS, quietFrameCount: QUIET_FRAME_COUNT, timeoutMs: TIMEOUT_MS },
+    { ...QUIET_PERIOD, timeoutMs: TIMEOUT_MS },
   );
 }
