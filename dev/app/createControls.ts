@@ -39,7 +39,7 @@ declare global {
 
 /** What the desktop's switches and the end-to-end tests operate. Every argument is serialisable. */
 export function createControls(fakes: Fakes, database: DevDatabase) {
-  const { device, exportFiles, photoLibrary, tileSource, videoEncoder } = fakes;
+  const { device, exportFiles, photoLibrary, videoEncoder } = fakes;
   const services: Record<ServiceName, CallControl<unknown, unknown>> = { ...fakes, database };
   const openProjects = async () => (await database.openStorage()).projects;
 
@@ -49,7 +49,6 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     setStorageFull: exportFiles.isStorageFull.setValue,
     setMaxFrameRate: videoEncoder.maxFrameRate.setValue,
     isRotationAllowed: device.isRotationAllowed.getValue,
-    isKeptAwake: device.isKeptAwake.getValue,
 
     setPermission: (permission: FakeLibraryState['permission']) =>
       photoLibrary.setState({ permission }),
@@ -62,11 +61,7 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     setFailure: (...[name, failure]: FailureArguments) => services[name].setFailure(failure),
     suspendCalls: (name: ServiceName) => services[name].suspendCalls(),
     resumeCalls: (name: ServiceName) => services[name].resumeCalls(),
-    listCalls: (name: ServiceName) => services[name].calls,
-    listVideoUris: () => [...exportFiles.files.keys()],
-    listEncoderSessions: () => videoEncoder.sessions,
     getPendingLoadCount,
-    clearTileCache: () => tileSource.cachedTiles.clear(),
 
     buildSampleDocument: (tripId: SampleTripId) =>
       buildSampleDocument(tripId, photoLibrary.getState().assets),

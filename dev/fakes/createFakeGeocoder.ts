@@ -2,6 +2,7 @@ import { getDistanceM } from '@/journey/geometry/sphere';
 import { getCoordinateKey } from '@/journey/naming/coordinateText';
 import type { Observable } from '@/services/device/Device';
 import type { Geocoder } from '@/services/geocoder/Geocoder';
+import { foldCaseAndAccents } from '@/services/geocoder/searchResults';
 import type { Coordinates, Place, PlaceSearchResult, RequestFailure, RequestResult } from '@/types';
 
 import { createCallRecorder } from './createCallRecorder';
@@ -34,10 +35,6 @@ function findNearestTown(towns: Town[], coordinates: Coordinates): Town | undefi
     .sort((a, b) => a.distanceM - b.distanceM)[0]?.town;
 }
 
-function normalizeName(name: string): string {
-  return name.normalize('NFD').replace(/\p{M}/gu, '').trim().toLowerCase();
-}
-
 function convertTown({ name, ...town }: Town): PlaceSearchResult {
   return { ...town, placeName: name, city: name, area: null };
 }
@@ -67,8 +64,8 @@ export function createFakeGeocoder({
   }
 
   function searchPlaces(text: string): PlaceSearchResult[] {
-    const prefix = normalizeName(text);
-    const isMatch = (name: string) => normalizeName(name).startsWith(prefix);
+    const prefix = foldCaseAndAccents(text.trim());
+    const isMatch = (name: string) => foldCaseAndAccents(name).startsWith(prefix);
     const matchingPlaces = places
       .filter((place) => isMatch(place.placeName))
       .map((place) => ({ region: place.city ?? '', ...place }));

@@ -1,3 +1,4 @@
+import { getTileKey } from '@/flyover/tiles';
 import type { TileId } from '@/flyover/types';
 import type { Observable } from '@/services/device/Device';
 import type { TileSource } from '@/services/tiles/TileSource';
@@ -17,8 +18,8 @@ interface FakeTileSourceOptions {
   isOnline?: Observable<boolean>;
 }
 
-function getCacheKey(theme: MapTheme, { z, x, y }: TileId): string {
-  return `${theme}/${z}/${x}/${y}`;
+function getCacheKey(theme: MapTheme, tile: TileId): string {
+  return `${theme}/${getTileKey(tile)}`;
 }
 
 /** An in-memory cache. `calls` lists the downloads of tiles that were not cached. */

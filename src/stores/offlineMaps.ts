@@ -5,11 +5,9 @@ import type { TileId } from '@/flyover/types';
 import { throwIfAborted } from '@/services/export/abort';
 import { downloadTiles } from '@/services/export/downloadTiles';
 import type { Services } from '@/services/Services';
-import type { Journey, Orientation, ProjectDocument } from '@/types';
+import { type Journey, ORIENTATIONS, type ProjectDocument } from '@/types';
 
 type MapServices = Pick<Services, 'graphics' | 'mapProvider' | 'tileSource'>;
-
-const ORIENTATIONS: Orientation[] = ['vertical', 'horizontal'];
 
 /** Every frame of a 30 fps video is also a frame at this rate. */
 const HIGHEST_FPS = 60;

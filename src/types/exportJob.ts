@@ -1,4 +1,5 @@
-export type Orientation = 'vertical' | 'horizontal';
+export const ORIENTATIONS = ['vertical', 'horizontal'] as const;
+export type Orientation = (typeof ORIENTATIONS)[number];
 
 export type FrameRate = 30 | 60;
 

@@ -15,7 +15,7 @@ export function removeDuplicateResults(results: PlaceSearchResult[]): PlaceSearc
   return [...resultsByLabel.values()];
 }
 
-function foldCaseAndAccents(text: string): string {
+export function foldCaseAndAccents(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
