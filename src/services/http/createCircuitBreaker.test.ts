@@ -3,7 +3,7 @@ import { createCircuitBreaker, OPEN_DURATION_MS } from './createCircuitBreaker';
 
 const SUCCESS = { ok: true, value: 1 };
 const TIMEOUT = { ok: false, failure: 'timeout' };
-const NO_ROUTE = { ok: false, failure: 'noRoute' };
+const UNAVAILABLE = { ok: false, failure: 'unavailable' };
 
 async function createBreakerAfter(results) {
   const guardRequest = createCircuitBreaker(createObservable(true));
@@ -14,7 +14,7 @@ async function createBreakerAfter(results) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('repeats the failure without a request after three consecutive failures', async () => {
+test('fails without a request after three consecutive timeouts', async () => {
   const guardRequest = await createBreakerAfter([TIMEOUT, TIMEOUT, TIMEOUT]);
 
   expect(await guardRequest(async () => SUCCESS)).toEqual(TIMEOUT);
@@ -28,8 +28,14 @@ test('sends requests again after the open duration', async () => {
   expect(await guardRequest(async () => SUCCESS)).toEqual(SUCCESS);
 });
 
-test.each([SUCCESS, NO_ROUTE])('resets the failure count at the answer %j', async (answer) => {
+test.each([SUCCESS, UNAVAILABLE])('resets the timeout count at the answer %j', async (answer) => {
   const guardRequest = await createBreakerAfter([TIMEOUT, TIMEOUT, answer, TIMEOUT]);
+
+  expect(await guardRequest(async () => SUCCESS)).toEqual(SUCCESS);
+});
+
+test('keeps sending after failures other than a timeout', async () => {
+  const guardRequest = await createBreakerAfter([UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]);
 
   expect(await guardRequest(async () => SUCCESS)).toEqual(SUCCESS);
 });

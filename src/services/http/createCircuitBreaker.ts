@@ -1,42 +1,33 @@
-import {
-  isRequestFailure,
-  type RequestFailure,
-  type RequestResult,
-  type RouteFailure,
-} from '@/types';
+import type { RequestFailure, RequestResult } from '@/types';
 
 import type { Observable } from '../device/Device';
 
-export const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+const MAX_CONSECUTIVE_TIMEOUT_COUNT = 3;
 /** Long enough for the remaining requests of a journey to fail, and over before they are retried. */
 export const OPEN_DURATION_MS = 10_000;
 
 /**
  * Returns a function that sends one service's requests. It fails a request without sending it while
- * the phone is offline, and after consecutive failures, where each further timeout would be wasted.
+ * the phone is offline, and after consecutive timeouts. Other failures do not count: they cost no
+ * more time than a success, and a few requests that always fail would block those after them.
  */
 export function createCircuitBreaker(isOnline: Observable<boolean>) {
-  let consecutiveFailureCount = 0;
-  let openCircuit: { failure: RequestFailure; closesAt: number } | null = null;
+  let consecutiveTimeoutCount = 0;
+  let openUntil = -Infinity;
 
-  function recordResult(result: RequestResult<unknown, RouteFailure>) {
-    if (result.ok || !isRequestFailure(result.failure)) {
-      consecutiveFailureCount = 0;
-    } else if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) {
-      consecutiveFailureCount = 0;
-      openCircuit = { failure: result.failure, closesAt: performance.now() + OPEN_DURATION_MS };
-    }
-  }
-
-  return async function guardRequest<Value, Failure extends RouteFailure>(
+  return async function guardRequest<Value, Failure>(
     sendRequest: () => Promise<RequestResult<Value, Failure>>,
   ): Promise<RequestResult<Value, Failure | RequestFailure>> {
     if (!isOnline.getValue()) return { ok: false, failure: 'offline' };
-    if (openCircuit && performance.now() < openCircuit.closesAt) {
-      return { ok: false, failure: openCircuit.failure };
-    }
+    if (performance.now() < openUntil) return { ok: false, failure: 'timeout' };
+
     const result = await sendRequest();
-    recordResult(result);
+    const isTimeout = !result.ok && result.failure === 'timeout';
+    consecutiveTimeoutCount = isTimeout ? consecutiveTimeoutCount + 1 : 0;
+    if (consecutiveTimeoutCount === MAX_CONSECUTIVE_TIMEOUT_COUNT) {
+      consecutiveTimeoutCount = 0;
+      openUntil = performance.now() + OPEN_DURATION_MS;
+    }
     return result;
   };
 }
