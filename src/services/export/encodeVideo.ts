@@ -28,21 +28,23 @@ export interface EncodeVideoOptions {
   onProgress: (progress: number, state: FrameState) => void;
 }
 
-function renderPixels(surface: SkSurface, scene: Scene, state: FrameState): Uint8Array {
+function createPixelRenderer(surface: SkSurface, scene: Scene) {
   const canvas = surface.getCanvas();
-  canvas.save();
   canvas.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
-  scene.drawFrame(canvas, state);
-  canvas.restore();
-  surface.flush();
-  const pixels = canvas.readPixels(0, 0, {
+  const pixelInfo = {
     width: surface.width(),
     height: surface.height(),
     colorType: COLOR_RGBA_8888,
     alphaType: ALPHA_PREMULTIPLIED,
-  });
-  if (!pixels) throw new Error(`readPixels failed at timeSeconds ${state.timeSeconds}`);
-  return pixels as Uint8Array;
+  };
+
+  return function renderPixels(state: FrameState): Uint8Array {
+    scene.drawFrame(canvas, state);
+    surface.flush();
+    const pixels = canvas.readPixels(0, 0, pixelInfo);
+    if (!pixels) throw new Error(`readPixels failed at timeSeconds ${state.timeSeconds}`);
+    return pixels as Uint8Array;
+  };
 }
 
 async function appendFrames(
@@ -51,12 +53,13 @@ async function appendFrames(
   { scene, schedule, fps, signal, onProgress }: EncodeVideoOptions,
 ) {
   const frameCount = getFrameCount(schedule, fps);
+  const renderPixels = createPixelRenderer(surface, scene);
   let previousAppend = Promise.resolve();
   let lastYieldTime = 0;
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     const state = getFrameState(schedule, frameIndex / fps);
     await rejectOnAbort(scene.loadFrame(state), signal);
-    const pixels = renderPixels(surface, scene, state);
+    const pixels = renderPixels(state);
     const isYieldDue = Date.now() - lastYieldTime >= YIELD_INTERVAL_MS;
     if (isYieldDue) onProgress(frameIndex / frameCount, state);
 
