@@ -8,6 +8,7 @@ import { spacing } from '@/styles/tokens';
 import { MAX_NAME_LENGTH } from '@/types';
 
 import { EmptyState } from '../EmptyState';
+import { HeaderRow } from '../HeaderRow';
 import { IconButton } from '../IconButton';
 import { ModalLayer } from '../ModalLayer';
 import { Screen } from '../Screen';
@@ -47,7 +48,7 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <HeaderRow>
       <IconButton icon="close" label="Close emoji picker" onPress={onClose} />
       <View style={styles.fill}>
         <TextField
@@ -61,7 +62,7 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
           returnKeyType="search"
         />
       </View>
-    </View>
+    </HeaderRow>
   );
 
   return (
@@ -100,12 +101,5 @@ export function EmojiPicker({ value, onSelect, onClose }: EmojiPickerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
-  },
   cell: { padding: 2 },
 });

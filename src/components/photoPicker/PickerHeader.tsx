@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/styles/tokens';
-
+import { HeaderRow } from '../HeaderRow';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -13,7 +12,7 @@ interface PickerHeaderProps {
 
 export function PickerHeader({ title, subtitle, onClose }: PickerHeaderProps) {
   return (
-    <View style={styles.header}>
+    <HeaderRow>
       <View style={styles.labels}>
         {title !== undefined && (
           <Text role="heading" variant="headline">
@@ -27,17 +26,10 @@ export function PickerHeader({ title, subtitle, onClose }: PickerHeaderProps) {
         )}
       </View>
       <IconButton icon="close" label="Close" onPress={onClose} />
-    </View>
+    </HeaderRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
-  },
   labels: { flex: 1 },
 });

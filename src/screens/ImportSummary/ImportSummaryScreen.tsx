@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BusyLabel } from '@/components/BusyLabel';
 import { Button } from '@/components/Button';
 import { GroupingControl } from '@/components/journey/GroupingControl';
 import { SuggestionList } from '@/components/journey/SuggestionList';
@@ -31,6 +32,7 @@ export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSu
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_SHARE + radii.hero;
   const locatedCount = journey.photos.filter((photo) => photo.lat !== null).length;
   const unlocatedCount = journey.photos.length - locatedCount;
+  const isRouting = journey.legs.some((leg) => leg.routeStatus === 'pending');
   const openTimeline = () => navigation.replace('Timeline', { projectId });
 
   function chooseOtherPhotos() {
@@ -84,6 +86,11 @@ export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSu
           <SuggestionList projectId={projectId} />
         </ScrollView>
         <ScreenFooter>
+          {isRouting && (
+            <View style={styles.status}>
+              <BusyLabel text="Finding the roads…" />
+            </View>
+          )}
           <Button label="Open timeline" onPress={openTimeline} />
         </ScreenFooter>
       </MapPanel>
@@ -94,5 +101,6 @@ export function ImportSummaryScreen({ navigation, route }: ScreenProps<'ImportSu
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { padding: spacing.screen, paddingTop: spacing.xl, gap: spacing.lg },
+  status: { alignItems: 'center' },
   heading: { gap: spacing.xs },
 });

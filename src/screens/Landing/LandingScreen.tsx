@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { HeaderRow } from '@/components/HeaderRow';
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
@@ -11,7 +12,6 @@ import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
 import { useApp } from '@/stores/AppContext';
 import { useSettings } from '@/stores/hooks/useSettings';
-import { spacing } from '@/styles/tokens';
 
 import { type ProjectAction, ProjectActions } from './ProjectActions';
 import { ProjectList } from './ProjectList';
@@ -43,13 +43,13 @@ export function LandingScreen({ navigation }: ScreenProps<'Landing'>) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <HeaderRow>
       <Logo size={36} />
       <Text variant="row" style={styles.appName}>
         Milereel
       </Text>
       <IconButton icon="menu" label="Menu" onPress={() => navigation.navigate('Menu')} />
-    </View>
+    </HeaderRow>
   );
   const footer = (
     <ScreenFooter>
@@ -93,12 +93,5 @@ export function LandingScreen({ navigation }: ScreenProps<'Landing'>) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
-  },
   appName: { flex: 1, fontSize: 20, lineHeight: 26 },
 });

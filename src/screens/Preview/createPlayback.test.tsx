@@ -74,7 +74,7 @@ describe('createPlayback', () => {
     expect(playback.getState().timeSeconds).toBe(8);
   });
 
-  test('renders the controls for each second, not for each frame', () => {
+  test('renders the controls for each second, not for each frame', async () => {
     const document = buildDocument();
     const playback = startPlayback();
     const onRender = jest.fn();
@@ -84,6 +84,8 @@ describe('createPlayback', () => {
         <Scrubber document={document} playback={playback} timing={buildTiming(document.journey)} />
       </Profiler>,
     );
+    // The icon renders again once its font has loaded.
+    await act(async () => {});
     onRender.mockClear();
 
     // One `act` per frame, because React would merge the renders inside a single one.

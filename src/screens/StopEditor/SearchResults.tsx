@@ -1,10 +1,9 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BusyLabel } from '@/components/BusyLabel';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { formatCoordinates } from '@/journey/naming/coordinateText';
-import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/tokens';
 import type { Coordinates, PlaceSearchResult } from '@/types';
 
@@ -39,9 +38,8 @@ export function SearchResults(props: SearchResultsProps) {
     <>
       {!search && <ListRow icon="magnify" label={`Search for “${query}”`} onPress={submitSearch} />}
       {search && !result && (
-        <View aria-live="polite" style={styles.progress}>
-          <ActivityIndicator color={colors.accent} />
-          <Text color="textSecondary">Searching…</Text>
+        <View style={styles.progress}>
+          <BusyLabel text="Searching…" />
         </View>
       )}
       {result?.ok && places.length === 0 && (
@@ -72,5 +70,5 @@ export function SearchResults(props: SearchResultsProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  progress: { padding: spacing.md },
 });

@@ -52,7 +52,6 @@ export function SelectionActions(props: SelectionActionsProps) {
     <>
       <Button
         label={selectedUris.length === 0 ? 'Tap photos to select' : `Arrange ${selectionName}`}
-        variant="accent"
         disabled={selectedUris.length === 0}
         onPress={() => setOpenSheet('actions')}
       />

@@ -5,7 +5,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { spacing } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import { MAX_PLAYED_PHOTO_COUNT, type PhotoMetadata } from '@/types';
 
 import { PhotoViewer } from './PhotoViewer';
@@ -64,7 +64,12 @@ export function StopPhotos({ onSelectionChange, ...gridProps }: StopPhotosProps)
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 44, flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+  },
   title: { flex: 1 },
   selectButton: { marginRight: -spacing.sm },
 });

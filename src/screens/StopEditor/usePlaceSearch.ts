@@ -22,8 +22,9 @@ export function usePlaceSearch(text: string) {
   const [lastSearch, setLastSearch] = useState<Search | null>(null);
 
   useEffect(() => {
+    if (query === '') return;
     const filterKnownPlaces = debounce(async () => {
-      setKnownPlaces(query === '' ? [] : await geocoder.listKnownPlaces(query));
+      setKnownPlaces(await geocoder.listKnownPlaces(query));
     }, FILTER_DELAY_MS);
     void filterKnownPlaces();
     return filterKnownPlaces.cancel;

@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BusyLabel } from '@/components/BusyLabel';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -12,7 +13,6 @@ import { useApp } from '@/stores/AppContext';
 import { describeSaveError } from '@/stores/describeSaveError';
 import { useJourneyEditor } from '@/stores/hooks/useJourneyEditor';
 import { useProjectDocument } from '@/stores/hooks/useProjectDocument';
-import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/tokens';
 import type { DrawMode } from '@/types';
 
@@ -52,14 +52,7 @@ export function LegSheet({ projectId, legId, onClose }: ProjectSheetProps & { le
         </Text>
         <View style={styles.distance}>
           <Text variant="title">{formatter.formatDistance(leg.distanceM)}</Text>
-          {leg.routeStatus === 'pending' && (
-            <View style={styles.pending}>
-              <ActivityIndicator aria-hidden color={colors.accent} />
-              <Text variant="caption" color="textSecondary">
-                Finding the road…
-              </Text>
-            </View>
-          )}
+          {leg.routeStatus === 'pending' && <BusyLabel text="Finding the road…" />}
         </View>
       </View>
       {leg.routeStatus === 'fallback' && leg.routeFailure && (
@@ -105,6 +98,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  pending: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   description: { paddingHorizontal: spacing.xs },
 });
