@@ -8,8 +8,9 @@ import type { SampleTripId } from '../sampleLibrary/sampleTrips';
 import { buildSampleDocument } from './buildSampleDocument';
 import type { DatabaseFailure, DevDatabase } from './createDevDatabase';
 import type { Fakes } from './createFakes';
-import { getPendingLoadCount } from './pendingLoads';
+import { getPendingCallCount } from './pendingCalls';
 import { repeatAssets } from './repeatAssets';
+import { waitUntilSettled } from './waitUntilSettled';
 
 /** The failures of each service. A service that rejects takes an `Error`. */
 interface Failures {
@@ -61,7 +62,8 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     setFailure: (...[name, failure]: FailureArguments) => services[name].setFailure(failure),
     suspendCalls: (name: ServiceName) => services[name].suspendCalls(),
     resumeCalls: (name: ServiceName) => services[name].resumeCalls(),
-    getPendingLoadCount,
+    getPendingCallCount,
+    waitUntilSettled,
 
     buildSampleDocument: (tripId: SampleTripId) =>
       buildSampleDocument(tripId, photoLibrary.getState().assets),

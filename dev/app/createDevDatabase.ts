@@ -2,6 +2,7 @@ import { openSqliteStorage } from '@/services/storage/openSqliteStorage';
 import { NewerDatabaseError, type Storage } from '@/services/storage/Storage';
 
 import { createCallRecorder } from '../fakes/createCallRecorder';
+import { trackCalls } from './pendingCalls';
 
 export type DatabaseFailure = 'failed' | 'newerVersion';
 
@@ -24,7 +25,7 @@ export function createDevDatabase() {
     const { projects } = storage;
     const saveDocument: typeof projects.saveDocument = async (document, previous) => {
       await checkFailure('saveDocument');
-      return projects.saveDocument(document, previous);
+      return trackCalls(projects.saveDocument)(document, previous);
     };
     return { ...storage, projects: { ...projects, saveDocument } };
   }

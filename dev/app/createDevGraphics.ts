@@ -7,11 +7,11 @@ import { createSkiaGraphics } from '@/services/graphics/createSkiaGraphics';
 import type { Graphics } from '@/services/graphics/Graphics';
 
 import { fetchPublicFile } from '../publicFiles';
-import { trackLoads } from './pendingLoads';
+import { trackCalls } from './pendingCalls';
 
 export function createDevGraphics(): Graphics {
   return createSkiaGraphics({
-    loadFontBytes: trackLoads(async (assetModule: number) => {
+    loadFontBytes: trackCalls(async (assetModule: number) => {
       const response = await fetchPublicFile(Asset.fromModule(assetModule).uri);
       return new Uint8Array(await response.arrayBuffer());
     }),

@@ -15,7 +15,7 @@ import { SAMPLE_PLACES } from '../sampleLibrary/sampleTrips';
 import { createTileRenderer, TILE_CREDIT } from '../tiles/createTileRenderer';
 import { createMp4Writer } from './createMp4Writer';
 import { loadJpeg } from './loadJpeg';
-import { trackLoads } from './pendingLoads';
+import { trackCalls } from './pendingCalls';
 
 export type Fakes = Awaited<ReturnType<typeof createFakes>>;
 
@@ -28,7 +28,7 @@ function getBrowserLocale(): Locale {
 
 /** The fakes, connected to the browser: real photos, drawn tiles and a downloadable MP4. */
 export async function createFakes(graphics: Graphics) {
-  const drawTile = trackLoads(createTileRenderer());
+  const drawTile = trackCalls(createTileRenderer());
   const [assets, towns] = await Promise.all([
     fetchPublicJson<FakeAsset[]>(PUBLIC_FILES.photos),
     fetchPublicJson<Town[]>(PUBLIC_FILES.towns),
@@ -60,7 +60,7 @@ export async function createFakes(graphics: Graphics) {
     mapProvider: createFakeMapProvider(MapView, { isOnline }),
     photoLibrary: createFakePhotoLibrary({
       assets,
-      loadJpeg: trackLoads(loadJpeg),
+      loadJpeg: trackCalls(loadJpeg),
       onSave: downloadVideo,
     }),
     router: createFakeRouter({ isOnline }),

@@ -1,7 +1,12 @@
-/** A double tap or a drag selects no label, and a multi-line field grows with its text. */
 const PHONE_STYLES = `
+  /* A double tap or a drag selects no label. */
   body { user-select: none; }
+  /* A multi-line field grows with its text. */
   textarea { field-sizing: content; }
+  /* Focus cannot scroll to the part of a sheet that is below the window. */
+  [role='dialog'] > div { overflow: clip !important; }
+  /* A covered screen keeps its layout, and so its lists keep their scroll offset. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 /** As `submitBehavior="blurAndSubmit"` does. */

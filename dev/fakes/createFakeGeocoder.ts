@@ -70,7 +70,10 @@ export function createFakeGeocoder({
       .filter((place) => isMatch(place.placeName))
       .map((place) => ({ region: place.city ?? '', ...place }));
     const matchingTowns = towns.filter((town) => isMatch(town.name)).map(convertTown);
-    return [...matchingPlaces, ...matchingTowns].slice(0, MAX_RESULT_COUNT);
+    const isExact = ({ placeName }: Place) => Number(foldCaseAndAccents(placeName) === prefix);
+    return [...matchingPlaces, ...matchingTowns]
+      .sort((a, b) => isExact(b) - isExact(a))
+      .slice(0, MAX_RESULT_COUNT);
   }
 
   const geocoder: Geocoder = {

@@ -6,7 +6,6 @@ import PQueue from 'p-queue';
 
 import { openApp } from '../../test/e2e/support/openApp';
 import { prepareApp } from '../../test/e2e/support/prepareApp';
-import { waitUntilSettled } from '../../test/e2e/support/waitUntilSettled';
 import type { Scenario } from './Scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
@@ -33,9 +32,9 @@ async function runScenario({ options, run }: Scenario, outputDirectory: string) 
     const filePath = path.join(outputDirectory, `${name}.png`);
     // A load that starts during the screenshot would leave a map half drawn.
     do {
-      await waitUntilSettled(app.page);
+      await app.controls.waitUntilSettled();
       await app.page.screenshot({ path: filePath });
-    } while ((await app.controls.getPendingLoadCount()) > 0);
+    } while ((await app.controls.getPendingCallCount()) > 0);
     console.log(filePath);
   }
 

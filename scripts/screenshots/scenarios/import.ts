@@ -19,10 +19,15 @@ export const scenarios: Scenario[] = [
       await capture('import-picker');
       await controls.suspendCalls('photoLibrary');
       await pressButton(page, /^Build route/);
+      await page.getByText('Reading your photos').waitFor();
+      await page.evaluate(() => {
+        // Lets one batch of reads through.
+        window.controls!.resumeCalls('photoLibrary');
+        window.controls!.suspendCalls('photoLibrary');
+      });
       await capture('import-progress');
       await controls.resumeCalls('photoLibrary');
       await page.getByText('Your route is ready').waitFor();
-      await page.locator('canvas').waitFor();
       await capture('import-summary');
     },
   },

@@ -4,6 +4,7 @@ import { buildTiming } from '../../../src/flyover/buildTiming';
 import type { Segment } from '../../../src/flyover/types';
 import type { ProjectDocument } from '../../../src/types';
 import { openPausedPreview, seekPreview } from '../../../test/e2e/support/previewSteps';
+import { editSampleTrip } from '../editSampleTrip';
 import type { Scenario } from '../Scenario';
 
 /** Seeks to `share` of the `ordinal`th segment of a kind; a negative ordinal counts from the end. */
@@ -40,19 +41,13 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'one-stop',
-    options: {
-      permission: 'full',
-      async setUp(controls) {
-        const { project, journey } = await controls.buildSampleDocument('greece');
-        const stops = journey.stops.slice(0, 1);
-        const photos = journey.photos.filter((photo) => photo.stopId === stops[0]!.id);
-        await controls.saveSettings({ seenGuide: true });
-        await controls.saveDocument({
-          project: { ...project, title: 'Athens', mapTheme: 'dark' },
-          journey: { ...journey, stops, photos, legs: [] },
-        });
-      },
-    },
+    options: editSampleTrip('greece', ({ project, journey }) => {
+      project.title = 'Athens';
+      project.mapTheme = 'dark';
+      journey.stops = journey.stops.slice(0, 1);
+      journey.photos = journey.photos.filter((photo) => photo.stopId === journey.stops[0]!.id);
+      journey.legs = [];
+    }),
     async run({ page, controls, capture }) {
       await openPausedPreview(page);
       await showSegment(page, (await controls.loadDocument('greece'))!, ['dwell', 0, 0.8]);

@@ -3,25 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { movePhotos } from '../../../src/journey/edits/photoEdits';
 import { chooseOption } from '../../../test/e2e/support/chooseOption';
 import { pressButton } from '../../../test/e2e/support/pressButton';
+import { editSampleTrip } from '../editSampleTrip';
 import type { Scenario } from '../Scenario';
+
+/** The first emoji is the 80th character. */
+const OVERLONG_CAPTION =
+  'Custard tarts for breakfast, steep streets all day, and home at dusk by tram 28🚋🚋🚋';
 
 export const scenarios: Scenario[] = [
   {
     name: 'photos',
-    options: {
-      permission: 'full',
-      async setUp(controls) {
-        const document = await controls.buildSampleDocument('portugal');
-        const { journey, project } = document;
-        const context = { createId: randomUUID, defaultVehicle: project.defaultVehicle };
-        // More photos than a stop plays.
-        const photoIds = journey.photos
-          .slice(0, 7)
-          .flatMap(({ id, lat }) => (lat === null ? [] : id));
-        document.journey = movePhotos(journey, photoIds, journey.stops[0]!.id, context);
-        await controls.saveDocument(document);
-      },
-    },
+    options: editSampleTrip('portugal', (document) => {
+      const { journey, project } = document;
+      const context = { createId: randomUUID, defaultVehicle: project.defaultVehicle };
+      // More photos than a stop plays.
+      const photoIds = journey.photos
+        .slice(0, 7)
+        .flatMap(({ id, lat }) => (lat === null ? [] : id));
+      document.journey = movePhotos(journey, photoIds, journey.stops[0]!.id, context);
+    }),
     async run({ page, capture }) {
       await pressButton(page, /^Lisbon to Madeira/);
       await pressButton(page, /^Stop 1: /);
@@ -45,9 +45,7 @@ export const scenarios: Scenario[] = [
       await chooseOption(page, 'Emoji');
       await capture('stop-editor-marker');
       await pressButton(page, 'Done');
-      await page
-        .getByLabel('Caption')
-        .fill(`${'Custard tarts and steep streets. '.repeat(2)}Then tram 28 🚋🚋🚋`);
+      await page.getByLabel('Caption').fill(OVERLONG_CAPTION);
       await capture('stop-editor-caption-limit');
       await pressButton(page, 'Back');
       await capture('stop-editor-unsaved');

@@ -2,7 +2,6 @@ import type { Page } from 'playwright-core';
 
 import type { ProjectDocument } from '../../../src/types';
 import { chooseOption } from '../../../test/e2e/support/chooseOption';
-import type { AppOptions } from '../../../test/e2e/support/openApp';
 import { pressButton } from '../../../test/e2e/support/pressButton';
 import {
   getCentre,
@@ -13,19 +12,8 @@ import {
   saveLongJourney,
   scrollTimeline,
 } from '../../../test/e2e/support/timelineSteps';
+import { editSampleTrip } from '../editSampleTrip';
 import type { Scenario } from '../Scenario';
-
-/** Launches with the Portugal trip after `editDocument` has changed it. */
-function editSampleTrip(editDocument: (document: ProjectDocument) => void): AppOptions {
-  return {
-    permission: 'full',
-    async setUp(controls) {
-      const document = await controls.buildSampleDocument('portugal');
-      editDocument(document);
-      await controls.saveDocument(document);
-    },
-  };
-}
 
 function keepFirstStops({ project, journey }: ProjectDocument, stopCount: number) {
   journey.stops = journey.stops.slice(0, stopCount);
@@ -42,7 +30,7 @@ async function dismissSuggestion(page: Page) {
   await page.getByText('Place them').waitFor({ state: 'detached' });
 }
 
-const captionedTrip = editSampleTrip(({ journey }) => {
+const captionedTrip = editSampleTrip('portugal', ({ journey }) => {
   journey.stops[0]!.caption = 'Up the hill on tram 28, then custard tarts';
 });
 
@@ -166,7 +154,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'no-stops',
-    options: editSampleTrip((document) => keepFirstStops(document, 0)),
+    options: editSampleTrip('portugal', (document) => keepFirstStops(document, 0)),
     async run({ page, capture }) {
       await openTimeline(page);
       await capture('timeline-no-stops');
@@ -176,7 +164,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'one-stop',
-    options: editSampleTrip((document) => {
+    options: editSampleTrip('portugal', (document) => {
       keepFirstStops(document, 1);
       document.journey.photos = document.journey.photos.filter(({ stopId }) => stopId !== null);
     }),
