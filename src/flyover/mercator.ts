@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
 import type { Coordinates } from '@/types';
 
 import type { Camera, Point, Size } from './types';
@@ -5,7 +6,6 @@ import type { Camera, Point, Size } from './types';
 export const TILE_SIZE_POINTS = 512;
 
 const MAX_LATITUDE = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Web Mercator with the world as a unit square, y downwards. `x` leaves 0..1 where `lon` is unwrapped. */
 export function projectToWorld(lon: number, lat: number): Point {

@@ -1,4 +1,5 @@
 import type { VehicleState } from '@/flyover/types';
+import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
 import type { MarkerStyle, Vehicle } from '@/types';
 
 // Skia and the Mapbox layers both draw from these values. Lengths are in points.
@@ -49,6 +50,6 @@ export function getVehicleSprite({ type, headingDegrees }: VehicleState): {
   if (type === 'plane') {
     return { spriteId: getVehicleSpriteId(type, false), rotationDegrees: headingDegrees };
   }
-  const isHeadingWest = Math.sin((headingDegrees * Math.PI) / 180) < 0;
+  const isHeadingWest = Math.sin(headingDegrees * RADIANS_PER_DEGREE) < 0;
   return { spriteId: getVehicleSpriteId(type, isHeadingWest), rotationDegrees: 0 };
 }

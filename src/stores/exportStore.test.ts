@@ -1,6 +1,7 @@
 import { VideoEncoderError } from '@/services/videoEncoder/VideoEncoder';
 
 import { createExportFixture } from '../../test/createExportFixture';
+import { flushPromises } from '../../test/timers';
 import { createExportStore } from './exportStore';
 
 type Fixture = Awaited<ReturnType<typeof createExportFixture>>;
@@ -108,17 +109,34 @@ describe('cancelling', () => {
       const service = fixture[serviceName];
       service.suspendCalls();
       const completion = fixture.startExport();
-      while (service.calls.length === 0) await new Promise((resolve) => setTimeout(resolve));
+      while (service.calls.length === 0) await flushPromises();
 
       fixture.store.getState().cancelExport();
       await completion;
       service.resumeCalls();
-      await new Promise((resolve) => setTimeout(resolve));
+      await flushPromises();
 
       await expectEndWithoutFile({ status: 'cancelled' });
       expect(fixture.store.getState().step).toBeNull();
     },
   );
+
+  test.each([
+    ['photoLibrary', 'hasAsset'],
+    ['graphics', 'loadFonts'],
+  ])('ends a job whose %s.%s hangs', async (serviceName, methodName) => {
+    const hangingMethod = jest.spyOn(fixture[serviceName], methodName);
+    hangingMethod.mockReturnValue(new Promise(() => {}));
+    // Only a photo that fails to load makes the job call `hasAsset`.
+    fixture.photoLibrary.deleteAssets(['asset://photo-0-0']);
+    const completion = fixture.startExport();
+    while (hangingMethod.mock.calls.length === 0) await flushPromises();
+
+    fixture.store.getState().cancelExport();
+    await completion;
+
+    await expectEndWithoutFile({ status: 'cancelled' });
+  });
 
   test('forgets a running job that is dismissed', async () => {
     const { completion } = await startRendering();

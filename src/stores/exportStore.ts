@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { throwIfAborted } from '@/services/export/abort';
+import { throwIfAborted } from '@/services/abort';
 import { createJobLog } from '@/services/export/createJobLog';
 import type { ExportStep, WarningAnswer } from '@/services/export/ExportStep';
 import {

@@ -2,7 +2,7 @@ import { buildSchedule } from '@/flyover/buildSchedule';
 import { buildRouteLayout } from '@/flyover/routeLayout';
 import { getTileKey, planTiles } from '@/flyover/tiles';
 import type { TileId } from '@/flyover/types';
-import { throwIfAborted } from '@/services/export/abort';
+import { throwIfAborted } from '@/services/abort';
 import { downloadTiles } from '@/services/export/downloadTiles';
 import type { Services } from '@/services/Services';
 import { type Journey, ORIENTATIONS, type ProjectDocument } from '@/types';

@@ -2,6 +2,7 @@ import type { SkCanvas, SkImage, SkRSXform } from '@shopify/react-native-skia';
 
 import { projectToScreen } from '@/flyover/mercator';
 import type { MapFrame, Rectangle, Size } from '@/flyover/types';
+import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
 
 import type { ResourceScope } from '../createResourceScope';
 import { SPRITE_PIXEL_RATIO } from '../mapStyle';
@@ -48,7 +49,7 @@ export function createSpriteLayer(skia: SkiaApi, scope: ResourceScope, content: 
       const scale = placement.scale / SPRITE_PIXEL_RATIO;
       if (getDistanceOutside(viewportBounds, centre) > cell.height * scale) continue;
 
-      const rotationRadians = (placement.rotationDegrees * Math.PI) / 180;
+      const rotationRadians = placement.rotationDegrees * RADIANS_PER_DEGREE;
       const scos = scale * Math.cos(rotationRadians);
       const ssin = scale * Math.sin(rotationRadians);
       const tx = centre.x - (scos * cell.width - ssin * cell.height) / 2;

@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import type { Rectangle, Size } from '@/flyover/types';
+import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
 import { colors } from '@/styles/colors';
 
 import type { ResourceScope } from '../createResourceScope';
@@ -28,7 +29,7 @@ export interface Card {
 
 /** The largest card with the image's shape that stays inside `area` when it is tilted. */
 export function fitCard(imageSize: Size, area: Size, tiltDegrees: number): Size {
-  const sine = Math.abs(Math.sin((tiltDegrees * Math.PI) / 180));
+  const sine = Math.abs(Math.sin(tiltDegrees * RADIANS_PER_DEGREE));
   const borders = 2 * CARD_BORDER_WIDTH;
   const scale = Math.min(
     (area.width - borders) / (imageSize.width + imageSize.height * sine),

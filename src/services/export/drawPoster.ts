@@ -6,7 +6,7 @@ import { listMarkerAssetUris } from '@/rendering/buildMapContent';
 import { listFramePhotos } from '@/rendering/photoUsage';
 import type { Orientation, ProjectDocument } from '@/types';
 
-import { throwIfAborted } from './abort';
+import { throwIfAborted } from '../abort';
 import { createScene, type SceneOptions } from './createScene';
 import { downloadTiles } from './downloadTiles';
 import type { FrameDrawer } from './runExport';

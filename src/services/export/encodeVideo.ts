@@ -8,9 +8,9 @@ import type { FrameState } from '@/flyover/types';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888 } from '@/rendering/skiaEnums';
 import type { FrameRate } from '@/types';
 
+import { rejectOnAbort } from '../abort';
 import type { Services } from '../Services';
 import type { EncoderSession } from '../videoEncoder/VideoEncoder';
-import { rejectOnAbort } from './abort';
 import type { Scene } from './createScene';
 import { getVideoFormat } from './videoFormat';
 

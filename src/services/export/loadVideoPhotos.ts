@@ -1,11 +1,13 @@
+import pTimeout from 'p-timeout';
+
 import { buildTiming } from '@/flyover/buildTiming';
 import { setMissingPhotos } from '@/journey/edits/photoEdits';
 import { listMarkerAssetUris } from '@/rendering/buildMapContent';
 import { MARKER_PHOTO_SIZE_PX, PHOTO_SIZE_PX } from '@/rendering/photoUsage';
 import type { Journey, ProjectDocument } from '@/types';
 
+import { rejectOnAbort, throwIfAborted } from '../abort';
 import type { PhotoLibrary } from '../photoLibrary/PhotoLibrary';
-import { rejectOnAbort, throwIfAborted } from './abort';
 
 /** Long enough to download an original from the cloud. */
 export const PHOTO_TIMEOUT_MS = 45_000;
@@ -64,18 +66,18 @@ export async function loadVideoPhotos(options: LoadVideoPhotosOptions): Promise<
   let { journey } = document;
   let requests = listJpegRequests(document, jpegs);
 
-  async function loadJpeg(assetUri: string, sizePx: number) {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<null>((resolve) => {
-      timer = setTimeout(() => resolve(null), PHOTO_TIMEOUT_MS);
-    });
-    const jpeg = photoLibrary.loadJpeg(assetUri, sizePx).catch(() => null);
-    return rejectOnAbort(Promise.race([jpeg, timeout]), signal).finally(() => clearTimeout(timer));
+  /** Resolves to null when `call` fails or times out, and rejects at the abort. */
+  function awaitLibraryCall<Value>(call: Promise<Value>): Promise<Value | null> {
+    const timedCall = pTimeout(call, { milliseconds: PHOTO_TIMEOUT_MS });
+    return rejectOnAbort(
+      timedCall.catch(() => null),
+      signal,
+    ).finally(timedCall.clear);
   }
 
   async function omitPhoto(assetUri: string) {
     // `hasAsset` rejects without permission, which says nothing about the photo.
-    const isInLibrary = await photoLibrary.hasAsset(assetUri).catch(() => true);
+    const isInLibrary = (await awaitLibraryCall(photoLibrary.hasAsset(assetUri))) ?? true;
     omittedPhotos.push({ assetUri, reason: isInLibrary ? 'unavailable' : 'deleted' });
     journey = setMissingPhotos(journey, new Set(omittedPhotos.map((photo) => photo.assetUri)));
     requests = listJpegRequests({ ...document, journey }, jpegs);
@@ -88,7 +90,7 @@ export async function loadVideoPhotos(options: LoadVideoPhotosOptions): Promise<
     onProgress(1 - pendingRequests.length / requests.length);
 
     const { assetUri, sizePx, target } = pendingRequests[0];
-    const jpeg = await loadJpeg(assetUri, sizePx);
+    const jpeg = await awaitLibraryCall(photoLibrary.loadJpeg(assetUri, sizePx));
     if (jpeg) target.set(assetUri, jpeg);
     else await omitPhoto(assetUri);
   }

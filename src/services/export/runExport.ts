@@ -5,9 +5,9 @@ import { buildTiming } from '@/flyover/buildTiming';
 import { planTiles } from '@/flyover/tiles';
 import type { ExportFailure, FrameRate, Orientation, ProjectDocument } from '@/types';
 
+import { rejectOnAbort } from '../abort';
 import type { Services } from '../Services';
 import { VideoEncoderError } from '../videoEncoder/VideoEncoder';
-import { rejectOnAbort } from './abort';
 import { createScene } from './createScene';
 import { estimateRemainingSeconds, getFrameSubject } from './describeProgress';
 import { downloadTiles } from './downloadTiles';
@@ -111,6 +111,8 @@ export async function runExport(options: RunExportOptions): Promise<ExportResult
   onStep({ kind: 'frames', progress: 0, subject: { kind: 'opening' }, remainingSeconds: null });
   const outputUri = services.exportFiles.createVideoUri(project.title);
   const document = { project, journey };
+  // The fonts are cached. Loading them first leaves `createScene` no call that can hang.
+  await rejectOnAbort(services.graphics.loadFonts(), signal);
   const scene = await createScene({ services, document, plan: schedule, jpegs });
   const startTime = Date.now();
   let nextThumbnailSeconds = 0;

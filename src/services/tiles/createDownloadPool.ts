@@ -1,3 +1,5 @@
+import { rejectOnAbort } from '../abort';
+
 /** Resolves to whether the download succeeded; must not reject. */
 type Download = (signal: AbortSignal) => Promise<boolean>;
 
@@ -7,13 +9,9 @@ interface SharedDownload {
   callerCount: number;
 }
 
-/** Resolves to false at the abort, also when the native call behind `result` never settles. */
+/** Resolves to false at the abort. */
 function raceWithAbort(result: Promise<boolean>, signal?: AbortSignal): Promise<boolean> {
-  return new Promise((resolve) => {
-    const handleAbort = () => resolve(false);
-    signal?.addEventListener('abort', handleAbort);
-    void result.then(resolve).finally(() => signal?.removeEventListener('abort', handleAbort));
-  });
+  return signal ? rejectOnAbort(result, signal).catch(() => false) : result;
 }
 
 /** Runs one download per key, and aborts it after `timeoutMs` or once every caller has aborted. */

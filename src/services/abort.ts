@@ -1,5 +1,5 @@
 function createAbortError(): Error {
-  return new Error('The export was aborted');
+  return new Error('The signal was aborted');
 }
 
 /** React Native's `AbortSignal` lacks `throwIfAborted`. */
