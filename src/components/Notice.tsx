@@ -52,7 +52,7 @@ export function Notice({ message, tone = 'neutral', icon, action, onDismiss }: N
         </Text>
         {action && (
           <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-            <Text variant="bodyStrong" color={foreground}>
+            <Text variant="bodyStrong" color={tone === 'neutral' ? 'accent' : foreground}>
               {action.label}
             </Text>
           </Touchable>

@@ -106,7 +106,8 @@ export const scenarios: Scenario[] = [
     async run({ page, controls, rotate, capture }) {
       await openExport(page);
       await pressButton(page, 'Export video');
-      await waitForText(page, 'At Henningsvær');
+      // Late in the second stop, when its photo has landed.
+      await waitForText(page, /^(4[6-9]|[5-9]\d)%$/);
       await controls.suspendCalls('videoEncoder');
       await capture('export-rendering');
       await pressButton(page, 'Back');
@@ -114,7 +115,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Keep going');
       await rotate();
       await controls.resumeCalls('videoEncoder');
-      await waitForText(page, 'At Reine');
+      await waitForText(page, /^[6-9]\d%$/);
       await controls.suspendCalls('videoEncoder');
       await capture('export-rendering-landscape');
       await controls.resumeCalls('videoEncoder');

@@ -5,7 +5,7 @@ import { radii } from '@/styles/tokens';
 
 import { Text } from '../Text';
 
-export const STOP_NUMBER_SIZE = 32;
+const STOP_NUMBER_SIZE = 32;
 
 interface StopNumberProps {
   stopIndex: number;

@@ -1,5 +1,5 @@
-import { useApp } from '@/stores/AppContext';
 import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
+import { useRequestPhotoAccess } from '@/stores/hooks/useRequestPhotoAccess';
 
 import { Button } from '../Button';
 import { PhotoGridIllustration } from '../illustrations/PhotoGridIllustration';
@@ -11,15 +11,8 @@ interface PermissionRequestProps {
 }
 
 export function PermissionRequest({ canAskAgain, onClose }: PermissionRequestProps) {
-  const { libraryStore, snackbarStore } = useApp();
+  const requestPhotoAccess = useRequestPhotoAccess();
   const openSettings = useOpenSettings();
-
-  function requestPermission() {
-    libraryStore
-      .getState()
-      .requestPermission()
-      .catch(() => snackbarStore.getState().showMessage('That didn’t work. Please try again.'));
-  }
 
   return canAskAgain ? (
     <ImportMessage
@@ -28,7 +21,7 @@ export function PermissionRequest({ canAskAgain, onClose }: PermissionRequestPro
       message="It reads where and when each one was taken, to draw your route. Your photos never leave this phone."
       onClose={onClose}
     >
-      <Button label="Continue" onPress={requestPermission} />
+      <Button label="Continue" onPress={requestPhotoAccess} />
     </ImportMessage>
   ) : (
     <ImportMessage

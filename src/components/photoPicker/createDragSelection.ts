@@ -1,10 +1,10 @@
+import { clamp } from '@/flyover/interpolation';
 import type { Point } from '@/flyover/types';
 import type { Selection, SelectionStore } from '@/stores/selectionStore';
 
+import { getEdgePressure } from '../getEdgePressure';
 import { findAssetIndex, type GridLayout, listAssetsBetween } from './gridLayout';
 
-/** Within this distance of the grid's top or bottom edge, a drag scrolls it. */
-const EDGE_HEIGHT = 64;
 const MAX_SCROLL_STEP = 14;
 const RELEASE_WINDOW_MS = 100;
 
@@ -27,12 +27,6 @@ interface Drag {
 
 function findIndex(grid: DraggedGrid, { x, y }: Point) {
   return findAssetIndex(grid.layout, { x, y: y + grid.getScrollOffset() });
-}
-
-function getScrollStep(pointerY: number, viewportHeight: number): number {
-  const topDepth = Math.max(0, EDGE_HEIGHT - pointerY);
-  const bottomDepth = Math.max(0, pointerY - (viewportHeight - EDGE_HEIGHT));
-  return Math.max(-1, Math.min(1, (bottomDepth - topDepth) / EDGE_HEIGHT)) * MAX_SCROLL_STEP;
 }
 
 /**
@@ -62,9 +56,10 @@ export function createDragSelection(
   function scrollAtEdge() {
     if (!drag) return;
     const { layout, viewportHeight, getScrollOffset, scrollTo } = drag.grid;
-    const step = getScrollStep(drag.pointer.y, viewportHeight);
+    const step =
+      getEdgePressure(drag.pointer.y, { top: 0, bottom: viewportHeight }) * MAX_SCROLL_STEP;
     if (step !== 0) {
-      scrollTo(Math.max(0, Math.min(layout.height - viewportHeight, getScrollOffset() + step)));
+      scrollTo(clamp(getScrollOffset() + step, 0, layout.height - viewportHeight));
       moveDrag(drag.pointer);
     }
     requestAnimationFrame(scrollAtEdge);

@@ -1,3 +1,4 @@
+import { clamp, findFloorIndex } from '@/flyover/interpolation';
 import type { Point } from '@/flyover/types';
 import type { LibraryDay } from '@/services/photoImport/groupAssetsByDay';
 import type { LibraryAsset } from '@/services/photoLibrary/PhotoLibrary';
@@ -46,16 +47,9 @@ export function buildGridLayout(days: LibraryDay[], width: number): GridLayout {
 
 /** The index of the asset nearest to a point of the content, or null over a day's header. */
 export function findAssetIndex({ rows, cellSize }: GridLayout, { x, y }: Point): number | null {
-  let low = 0;
-  let high = rows.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (rows[middle]!.top <= y) low = middle;
-    else high = middle - 1;
-  }
-  const row = rows[low];
+  const row = rows[findFloorIndex(rows.length, (index) => rows[index]!.top, y)];
   if (row?.kind !== 'photos') return null;
-  return Math.min(row.startIndex + Math.max(0, Math.floor(x / cellSize)), row.endIndex - 1);
+  return clamp(row.startIndex + Math.floor(x / cellSize), row.startIndex, row.endIndex - 1);
 }
 
 /** The assets from one index to the other, both included, starting at `fromIndex`. */

@@ -4,6 +4,7 @@ import { Notice } from '@/components/Notice';
 import { formatCount } from '@/formatting/text';
 import { useApp } from '@/stores/AppContext';
 import { useOpenSettings } from '@/stores/hooks/useOpenSettings';
+import { useRequestPhotoAccess } from '@/stores/hooks/useRequestPhotoAccess';
 
 import { useTimeline } from './TimelineContext';
 import { useJourneySelector } from './useJourneySelector';
@@ -11,9 +12,10 @@ import { useJourneySelector } from './useJourneySelector';
 /** Warns when the reel's photos cannot be shown: access is off, or some have left the library. */
 export function PhotoNotices() {
   const { libraryStore } = useApp();
+  const requestPhotoAccess = useRequestPhotoAccess();
   const openSettings = useOpenSettings();
   const { actions } = useTimeline();
-  const { permission, requestPermission } = useStore(libraryStore);
+  const permission = useStore(libraryStore, (state) => state.permission);
   const { photoCount, missingCount } = useJourneySelector(({ photos }) => ({
     photoCount: photos.length,
     missingCount: photos.filter((photo) => photo.isMissing).length,
@@ -27,7 +29,7 @@ export function PhotoNotices() {
         message="Photo access is off, so your photos won’t play."
         action={
           permission.canAskAgain
-            ? { label: 'Allow access', onPress: requestPermission }
+            ? { label: 'Allow access', onPress: requestPhotoAccess }
             : { label: 'Open Settings', onPress: openSettings }
         }
       />

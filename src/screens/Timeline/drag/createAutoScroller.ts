@@ -1,5 +1,3 @@
-const EDGE_HEIGHT = 64;
-
 /** A drag from the tray crosses the bottom edge on its way in, which must not scroll. */
 const START_DELAY_MS = 200;
 
@@ -14,19 +12,6 @@ const MAX_STEP_MS = 50;
 export interface Scroller {
   getScrollOffset(): number;
   scrollToOffset(offset: number): void;
-}
-
-/** The visible part of the list, in window coordinates. */
-export interface Viewport {
-  top: number;
-  bottom: number;
-}
-
-/** −1 at the top of `viewport`, 1 at its bottom and 0 away from both edges. */
-export function getEdgePressure(pointerY: number, { top, bottom }: Viewport): number {
-  const topDepth = Math.max(0, top + EDGE_HEIGHT - pointerY);
-  const bottomDepth = Math.max(0, pointerY - bottom + EDGE_HEIGHT);
-  return Math.max(-1, Math.min(1, (bottomDepth - topDepth) / EDGE_HEIGHT));
 }
 
 /** Returns the function to call on each frame of a drag. */

@@ -1,14 +1,11 @@
 import { createStore } from 'zustand';
 
+import { getEdgePressure, type Viewport } from '@/components/getEdgePressure';
+import { clamp } from '@/flyover/interpolation';
 import type { Device } from '@/services/device/Device';
 import type { Photo, Stop } from '@/types';
 
-import {
-  createAutoScroller,
-  getEdgePressure,
-  type Scroller,
-  type Viewport,
-} from './createAutoScroller';
+import { createAutoScroller, type Scroller } from './createAutoScroller';
 import { findGapIndex, findRowIndex, type RowBounds } from './dropTarget';
 
 export type DragItem = { kind: 'stop'; stop: Stop } | { kind: 'photos'; photos: Photo[] };
@@ -45,7 +42,7 @@ export function createDragStore({ list, playHaptic, onDrop }: DragOptions) {
   }
 
   function findTargetIndex(item: DragItem, { top, bottom }: Viewport) {
-    const contentY = Math.min(Math.max(pointerY, top), bottom) + list.getScrollOffset();
+    const contentY = clamp(pointerY, top, bottom) + list.getScrollOffset();
     return item.kind === 'stop'
       ? findGapIndex(list.listRowBounds(), contentY, item.stop.index)
       : findRowIndex(list.listRowBounds(), contentY);
