@@ -25,6 +25,8 @@ import { useMapHeight } from './useMapHeight';
 
 /** The page's rounded corners overlap the map by this height. */
 const MAP_OVERLAP = radii.hero;
+/** Keeps the lowest marker above the map credit. */
+const CREDIT_CLEARANCE = 36;
 
 function describeJourney(journey: Journey, durationSeconds: number, formatter: Formatter): string {
   const { stopCount, distanceM } = getJourneyTotals(journey);
@@ -52,7 +54,7 @@ export function TimelineHeader() {
         padding={{
           top: insets.top + TOP_BAR_HEIGHT + spacing.sm,
           right: spacing.xxl,
-          bottom: MAP_OVERLAP + spacing.screen,
+          bottom: MAP_OVERLAP + CREDIT_CLEARANCE,
           left: spacing.xxl,
         }}
         bottomInset={MAP_OVERLAP}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOP_BAR_HEIGHT } from './layout';
 
 /** The share of the window that shows the route, below the top bar. */
-const ROUTE_HEIGHT_SHARE = 0.18;
+const ROUTE_HEIGHT_SHARE = 0.19;
 
 /** The distance from the top of the window to the white page that overlaps the map. */
 export function useMapHeight(): number {
