@@ -73,6 +73,6 @@ export function StopNameField(props: StopNameFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  row: { flexDirection: 'row', marginRight: -spacing.md },
   input: { ...typography.heading, paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });
