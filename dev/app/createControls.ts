@@ -62,6 +62,7 @@ export function createControls(fakes: Fakes, database: DevDatabase) {
     setFailure: (...[name, failure]: FailureArguments) => services[name].setFailure(failure),
     suspendCalls: (name: ServiceName) => services[name].suspendCalls(),
     resumeCalls: (name: ServiceName) => services[name].resumeCalls(),
+    getEncodedFrameCount: () => videoEncoder.sessions.at(-1)?.frameCount ?? 0,
     getPendingCallCount,
     waitUntilSettled,
 

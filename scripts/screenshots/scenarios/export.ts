@@ -1,11 +1,30 @@
 import type { Page } from 'playwright-core';
 
+import { buildTiming } from '../../../src/flyover/buildTiming';
+import type { Timing } from '../../../src/flyover/types';
 import { openExport, waitForVideo } from '../../../test/e2e/support/exportSteps';
 import { pressButton } from '../../../test/e2e/support/pressButton';
 import type { Scenario } from '../Scenario';
 
+const FPS = 30;
+/** By this share of a dwell, its last photo has landed. */
+const DWELL_SHARE = 0.85;
+
 function waitForText(page: Page, text: string | RegExp) {
   return page.getByText(text).first().waitFor();
+}
+
+/** Suspends the encoder during the dwell at `stopIndex`. */
+async function renderUntilStop(page: Page, { segments }: Timing, stopIndex: number) {
+  const { startSeconds, endSeconds } = segments.filter(({ kind }) => kind === 'dwell')[stopIndex]!;
+  await page.waitForFunction(
+    (minFrameCount) => {
+      const isReached = window.controls!.getEncodedFrameCount() >= minFrameCount;
+      if (isReached) window.controls!.suspendCalls('videoEncoder');
+      return isReached;
+    },
+    FPS * (startSeconds + DWELL_SHARE * (endSeconds - startSeconds)),
+  );
 }
 
 export const scenarios: Scenario[] = [
@@ -104,19 +123,17 @@ export const scenarios: Scenario[] = [
     name: 'job',
     options: { projects: ['lofoten'] },
     async run({ page, controls, rotate, capture }) {
+      const timing = buildTiming((await controls.loadDocument('lofoten'))!.journey);
       await openExport(page);
       await pressButton(page, 'Export video');
-      // Late in the second stop, when its photo has landed.
-      await waitForText(page, /^(4[6-9]|[5-9]\d)%$/);
-      await controls.suspendCalls('videoEncoder');
+      await renderUntilStop(page, timing, 1);
       await capture('export-rendering');
       await pressButton(page, 'Back');
       await capture('export-leave-prompt');
       await pressButton(page, 'Keep going');
       await rotate();
       await controls.resumeCalls('videoEncoder');
-      await waitForText(page, /^[6-9]\d%$/);
-      await controls.suspendCalls('videoEncoder');
+      await renderUntilStop(page, timing, 2);
       await capture('export-rendering-landscape');
       await controls.resumeCalls('videoEncoder');
       await waitForVideo(page);
