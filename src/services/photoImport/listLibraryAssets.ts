@@ -19,12 +19,17 @@ export async function listLibraryAssets(
   let offset = 0;
   let limit = FIRST_PAGE_SIZE;
   let isComplete = false;
+  let reportedCount = 0;
   while (!isComplete) {
     const page = await photoLibrary.listAssets({ offset, limit });
     if (signal.aborted) return;
     page.forEach((asset) => assetsByUri.set(asset.assetUri, asset));
     isComplete = page.length < limit;
-    onPage([...assetsByUri.values()], isComplete);
+    // The picker lays out every asset at each report, so doubling keeps the total work linear.
+    if (isComplete || assetsByUri.size >= 2 * reportedCount) {
+      reportedCount = assetsByUri.size;
+      onPage([...assetsByUri.values()], isComplete);
+    }
     offset += limit;
     limit = Math.min(limit * 4, MAX_PAGE_SIZE);
   }
