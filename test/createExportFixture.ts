@@ -32,5 +32,13 @@ export async function createExportFixture(document: ProjectDocument = buildDocum
     });
   }
 
-  return { ...services, services, projectStore, store, startExport, waitForStep };
+  /** Starts a job and resolves once it has rendered a frame. */
+  async function startRendering() {
+    const completion = startExport();
+    await waitForStep('frames');
+    await new Promise<void>((resolve) => store.getState().subscribeToFrames(() => resolve()));
+    return { completion };
+  }
+
+  return { ...services, services, projectStore, store, startExport, startRendering, waitForStep };
 }

@@ -127,7 +127,7 @@ describe('overlapping markers', () => {
     expect(listSpriteIds(document, 13)).toEqual(['number:1', 'number:2', 'number:3']);
   });
 
-  test('give way to the stop that was reached last', () => {
+  test('turn into a dot beside the stop that was reached last', () => {
     expect(listSpriteIds(document, 6, { reachedStopCount: 2 })).toEqual(['dot', 'number:2']);
   });
 });

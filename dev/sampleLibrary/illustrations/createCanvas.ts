@@ -1,3 +1,4 @@
+import { createRandom } from '../createRandom';
 import type { Palette } from './palettes';
 import { mixColors } from './svg';
 
@@ -5,14 +6,7 @@ export type Canvas = ReturnType<typeof createCanvas>;
 
 /** What a scene draws with. The short side is 1,000 units. */
 export function createCanvas(width: number, height: number, palette: Palette, seed: number) {
-  let state = seed;
-
-  /** Park–Miller, so that every run draws the same pictures. */
-  function getRandom(min: number, max: number): number {
-    state = (state * 48271) % 2147483647;
-    return min + ((max - min) * state) / 2147483647;
-  }
-
+  const getRandom = createRandom(seed);
   const getLitColor = (color: string) => mixColors(color, palette.ambient, palette.ambientShare);
 
   return {

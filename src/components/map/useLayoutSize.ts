@@ -3,7 +3,7 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '@/flyover/types';
 
-/** Stands in until the first layout event. */
+/** The default until the first layout event. */
 const ESTIMATED_SIZE: Size = { width: 360, height: 240 };
 
 /** The size of the view that gets `onLayout`. `size` keeps its identity until it changes. */

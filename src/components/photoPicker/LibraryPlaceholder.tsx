@@ -12,7 +12,7 @@ interface LibraryPlaceholderProps {
   isLimited: boolean;
 }
 
-/** Stands in for the grid while it has no photos to show. */
+/** Replaces the grid while it has no photos to show. */
 export function LibraryPlaceholder({ status, isLimited }: LibraryPlaceholderProps) {
   const { refreshPermission } = useApp().libraryStore.getState();
   return (

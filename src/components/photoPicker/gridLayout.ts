@@ -3,7 +3,7 @@ import type { Point } from '@/flyover/types';
 import type { LibraryDay } from '@/services/photoImport/groupAssetsByDay';
 import type { LibraryAsset } from '@/services/photoLibrary/PhotoLibrary';
 
-export const COLUMN_COUNT = 4;
+const COLUMN_COUNT = 4;
 export const DAY_HEADER_HEIGHT = 52;
 
 /** `top` is the distance from the top of the list's content. */

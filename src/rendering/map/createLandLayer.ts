@@ -14,7 +14,7 @@ import type { SkiaApi } from '../types';
 import { drawInRegion, type MapRegion } from './mapRegion';
 import { buildPath, tracePolyline } from './tracePolyline';
 
-/** In region units. An island with a shorter coast would be a speck. */
+/** In region units. An island with a shorter coast is too small to see. */
 const MIN_COAST_LENGTH = 6;
 
 let landRings: Polyline[] | undefined;

@@ -53,7 +53,7 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
   const latestIndex = reachedStopCount - 1;
   const arrivalFraction = clamp(latestMarkerScale, 0, 1);
 
-  /** The stop at `focusIndex` is whole, and the markers that it would cover give way. */
+  /** The stop at `focusIndex` is whole, and the markers that it would cover become dots. */
   function getMarkerScale(stopIndex: number, focusIndex: number) {
     const marker = markers[stopIndex]!;
     const focus = markers[focusIndex];

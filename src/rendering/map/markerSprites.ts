@@ -13,7 +13,7 @@ import type { DrawingTools } from '../types';
 import { DISC_BORDER_WIDTH, ORIGIN, renderDiscSprite } from './renderSprite';
 
 export const START_ICON = 'flag-variant';
-export const FINISH_ICON = 'flag-checkered';
+const FINISH_ICON = 'flag-checkered';
 
 /** What each marker style would show for one stop. */
 export interface MarkerSubject {

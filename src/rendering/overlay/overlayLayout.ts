@@ -23,7 +23,7 @@ export interface OverlayLayout {
   opening: TitleLayout;
   closing: TitleLayout;
   totalsArea: Rectangle;
-  /** The banner hangs from the top of this area, at its centre or its left edge. */
+  /** The banner is aligned to the top of this area, at its centre or its left edge. */
   bannerArea: Rectangle;
   isBannerCentred: boolean;
   maxNameHeight: number;

@@ -4,12 +4,10 @@ import { Choice } from '@/components/Choice';
 import { Text } from '@/components/Text';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/tokens';
-import type { Orientation, ProjectDocument } from '@/types';
+import { type Orientation, ORIENTATIONS, type ProjectDocument } from '@/types';
 
 import { formatResolution, ORIENTATION_LABELS } from './exportText';
 import { Poster } from './Poster';
-
-const ORIENTATIONS: Orientation[] = ['vertical', 'horizontal'];
 
 interface OrientationPickerProps {
   document: ProjectDocument;

@@ -15,7 +15,7 @@ interface PlaybackOptions {
   isFocused: boolean;
 }
 
-/** A playback clock that pauses out of sight, and keeps the screen awake while it runs. */
+/** A playback clock that pauses while it is hidden, and keeps the screen awake while it runs. */
 export function usePlayback({ durationSeconds, isReady, isFocused }: PlaybackOptions): Playback {
   const { device } = useApp().services;
   const [playback] = useState(() => createPlayback(durationSeconds));

@@ -11,7 +11,7 @@ export type TimelineSheet =
   | { kind: 'leg'; legId: string }
   | { kind: 'stopPicker'; photos: Photo[] };
 
-/** Opens the screens and sheets that the timeline leads to, or explains the limit in the way. */
+/** Opens the screens and sheets that the timeline leads to, or explains the limit that applies. */
 export function useTimelineActions(
   projectId: string,
   navigation: ScreenProps<'Timeline'>['navigation'],

@@ -40,7 +40,7 @@ function StopPreview({ stop }: { stop: Stop }) {
 
 function PhotosPreview({ photos }: { photos: Photo[] }) {
   const { pointer } = useTimeline().drag;
-  // The photo rides above the finger, which would otherwise hide it.
+  // The photo is offset above the finger, which would otherwise hide it.
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.get().x - PHOTO_SIZE / 2 },

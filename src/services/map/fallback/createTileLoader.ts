@@ -11,7 +11,7 @@ import type { TileSource } from '../../tiles/TileSource';
 const MAX_DECODED_BYTES = 12 * 1024 * 1024 * 4;
 const LOAD_CONCURRENCY = 2;
 
-/** Labels of a level further out than this are too blurred to stand in. */
+/** Labels of a level further out than this are too blurred for a substitute. */
 const MAX_SUBSTITUTE_LEVEL_COUNT = 2;
 
 /** Added to a substitute level, so that the loaded tiles of the next level cover it. */
