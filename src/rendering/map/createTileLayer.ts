@@ -1,11 +1,11 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 
 import { listVisibleTiles } from '@/flyover/tiles';
 import type { MapFrame, Rectangle, Size } from '@/flyover/types';
 
 import type { ResourceScope } from '../createResourceScope';
 import { measureImage } from '../drawImageToFill';
-import { FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
+import { BLEND_SOURCE, FILTER_LINEAR, MIPMAP_NONE } from '../skiaEnums';
 import type { SkiaApi, TileImageLookup } from '../types';
 
 interface TilePlacement {
@@ -44,12 +44,15 @@ export function findFrameTiles(
 }
 
 export function createTileLayer(skia: SkiaApi, scope: ResourceScope) {
-  const paint = scope.add(skia.Paint());
+  const basePaint = scope.add(skia.Paint());
+  const fadePaint = scope.add(skia.Paint());
   // Two anti-aliased edges on one pixel would let the background through as a seam.
-  paint.setAntiAlias(false);
+  basePaint.setAntiAlias(false);
+  fadePaint.setAntiAlias(false);
+  // Tiles are opaque, so blending would read every pixel of the frame for nothing.
+  basePaint.setBlendMode(BLEND_SOURCE);
 
-  function drawLevel(canvas: SkCanvas, tiles: TilePlacement[], opacity: number) {
-    paint.setAlphaf(opacity);
+  function drawLevel(canvas: SkCanvas, tiles: TilePlacement[], paint: SkPaint) {
     for (const { image, bounds } of tiles) {
       if (!image) continue;
       const { width, height } = measureImage(image);
@@ -59,7 +62,8 @@ export function createTileLayer(skia: SkiaApi, scope: ResourceScope) {
   }
 
   return function drawTiles(canvas: SkCanvas, { baseTiles, fadingTiles, fadeOpacity }: FrameTiles) {
-    drawLevel(canvas, baseTiles, 1);
-    drawLevel(canvas, fadingTiles, fadeOpacity);
+    drawLevel(canvas, baseTiles, basePaint);
+    fadePaint.setAlphaf(fadeOpacity);
+    drawLevel(canvas, fadingTiles, fadePaint);
   };
 }
