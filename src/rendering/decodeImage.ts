@@ -1,9 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { isTruncatedPng } from './isTruncatedPng';
 import type { SkiaApi } from './types';
 
 /** Returns a raster image, or null for bytes that do not decode. The caller disposes it. */
 export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+  if (isTruncatedPng(bytes)) return null;
   const data = skia.Data.fromBytes(bytes);
   const encodedImage = skia.Image.MakeImageFromEncoded(data);
   data.dispose();

@@ -47,3 +47,12 @@ test('uses only the cache after a run of failures', async () => {
   expect(await downloadTiles(options)).toHaveLength(39);
   expect(options.tileSource.calls.length).toBeLessThan(20);
 });
+
+test('downloads a truncated cached tile again', async () => {
+  const options = await createOptions();
+  options.tileSource.cachedTiles.set(LAST_TILE_KEY, options.imageBytes.slice(0, -20));
+
+  await downloadTiles(options);
+
+  expect(options.tileSource.cachedTiles.get(LAST_TILE_KEY)).toBe(options.imageBytes);
+});

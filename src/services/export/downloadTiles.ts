@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 
 import type { TileId } from '@/flyover/types';
+import { isTruncatedPng } from '@/rendering/isTruncatedPng';
 import type { SkiaApi } from '@/rendering/types';
 import type { MapTheme } from '@/types';
 
@@ -20,8 +21,9 @@ interface DownloadTilesOptions {
   onProgress?: (progress: number) => void;
 }
 
-/** Reads only the header; Skia decodes the pixels on first use. */
+/** Reads only both ends of the file; Skia decodes the pixels on first use. */
 function isImage(skia: SkiaApi, bytes: Uint8Array): boolean {
+  if (isTruncatedPng(bytes)) return false;
   const data = skia.Data.fromBytes(bytes);
   const image = skia.Image.MakeImageFromEncoded(data);
   image?.dispose();
