@@ -1,7 +1,7 @@
 import { geoDistance, geoInterpolate } from 'd3-geo';
 import * as fc from 'fast-check';
 
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import { wrapLongitude } from '@/journey/geometry/sphere';
 import { type Coordinates, MAX_STOP_COUNT, type Position, VEHICLES } from '@/types';
 
@@ -46,7 +46,7 @@ export function createJourneyArbitrary({ maxStepDegrees = 180, maxLatitude = 84 
         const from = outlines.at(-1)!;
         const freeLatitude = from.lat + 10 ** exponent * Math.sin(angle);
         const to = {
-          lat: clamp(freeLatitude, -maxLatitude, maxLatitude),
+          lat: clampNumber(freeLatitude, -maxLatitude, maxLatitude),
           lon: wrapLongitude(from.lon + 10 ** exponent * Math.cos(angle)),
         };
         const distanceM = EARTH_RADIUS_M * geoDistance([from.lon, from.lat], [to.lon, to.lat]);

@@ -1,8 +1,8 @@
 import type { AppOptions, OpenedApp } from '../../test/e2e/support/openApp';
 
-export interface ScenarioContext extends Omit<OpenedApp, 'close'> {
+export interface ScenarioContext extends Omit<OpenedApp, 'closeApp'> {
   /** Writes `<name>.png` once the page has settled. */
-  capture(name: string): Promise<void>;
+  captureScreen(name: string): Promise<void>;
 }
 
 /** One launch of the app. Each file in `scenarios/` exports `scenarios: Scenario[]`. */

@@ -28,7 +28,7 @@ async function runScenario({ options, run }: Scenario, outputDirectory: string) 
   const app = await openApp({ deviceScaleFactor: 2, reducedMotion: 'reduce', ...options });
   app.page.setDefaultTimeout(STEP_TIMEOUT_MS);
 
-  async function capture(name: string) {
+  async function captureScreen(name: string) {
     const filePath = path.join(outputDirectory, `${name}.png`);
     // A load that starts during the screenshot would leave a map half drawn.
     do {
@@ -39,9 +39,9 @@ async function runScenario({ options, run }: Scenario, outputDirectory: string) 
   }
 
   try {
-    await run({ ...app, capture });
+    await run({ ...app, captureScreen });
   } finally {
-    await app.close();
+    await app.closeApp();
   }
 }
 

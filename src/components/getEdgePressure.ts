@@ -1,4 +1,4 @@
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 
 /** Within this distance of a list's top or bottom edge, a drag scrolls it. */
 const EDGE_HEIGHT = 64;
@@ -13,5 +13,5 @@ export interface Viewport {
 export function getEdgePressure(pointerY: number, { top, bottom }: Viewport): number {
   const topDepth = Math.max(0, top + EDGE_HEIGHT - pointerY);
   const bottomDepth = Math.max(0, pointerY - bottom + EDGE_HEIGHT);
-  return clamp((bottomDepth - topDepth) / EDGE_HEIGHT, -1, 1);
+  return clampNumber((bottomDepth - topDepth) / EDGE_HEIGHT, -1, 1);
 }

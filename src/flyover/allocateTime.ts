@@ -1,7 +1,7 @@
 import { type Journey, MAX_PLAYED_PHOTO_COUNT, MAX_VIDEO_SECONDS } from '@/types';
 
 import { chooseDwellStops } from './chooseDwellStops';
-import { clamp, getFraction, interpolate } from './interpolation';
+import { clampNumber, getFraction, interpolateNumber } from './interpolation';
 
 export const OPENING_SECONDS = 2;
 export const CLOSING_SECONDS = 3;
@@ -27,12 +27,12 @@ export interface TimeAllocation {
 const sumValues = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
 function getMoveSeconds(distanceM: number): number {
-  return clamp(1.5 + 0.4 * Math.log10(distanceM / 1000 + 1), 1.5, 4);
+  return clampNumber(1.5 + 0.4 * Math.log10(distanceM / 1000 + 1), 1.5, 4);
 }
 
 /** Takes slots from the longest dwells, and among those from the stops with the fewest photos. */
 function limitSlotCounts(photoCounts: number[], maxTotalCount: number): number[] {
-  const slotCounts = photoCounts.map((count) => clamp(count, 1, MAX_PLAYED_PHOTO_COUNT));
+  const slotCounts = photoCounts.map((count) => clampNumber(count, 1, MAX_PLAYED_PHOTO_COUNT));
   const dwellIndexes = [...photoCounts.keys()].sort((a, b) => photoCounts[a]! - photoCounts[b]!);
   let excessCount = sumValues(slotCounts) - maxTotalCount;
   for (let slotCount = MAX_PLAYED_PHOTO_COUNT; slotCount > 1; slotCount--) {
@@ -48,7 +48,7 @@ function limitSlotCounts(photoCounts: number[], maxTotalCount: number): number[]
 function limitMoveSeconds(moveSeconds: number[], maxTotalSeconds: number): number[] {
   const minTotalSeconds = moveSeconds.length * MIN_MOVE_SECONDS;
   const fraction = getFraction(maxTotalSeconds, minTotalSeconds, sumValues(moveSeconds));
-  return moveSeconds.map((seconds) => interpolate(MIN_MOVE_SECONDS, seconds, fraction));
+  return moveSeconds.map((seconds) => interpolateNumber(MIN_MOVE_SECONDS, seconds, fraction));
 }
 
 /**
@@ -65,7 +65,11 @@ export function allocateTime(journey: Journey, photoCounts: number[]): TimeAlloc
 
   const dwellPhotoCounts = dwellStopIndexes.map((stopIndex) => photoCounts[stopIndex]!);
   const fullSlotCount = sumValues(limitSlotCounts(dwellPhotoCounts, Infinity));
-  const slotSeconds = clamp(totalDwellSeconds / fullSlotCount, MIN_PHOTO_SECONDS, PHOTO_SECONDS);
+  const slotSeconds = clampNumber(
+    totalDwellSeconds / fullSlotCount,
+    MIN_PHOTO_SECONDS,
+    PHOTO_SECONDS,
+  );
   const slotCounts = limitSlotCounts(dwellPhotoCounts, totalDwellSeconds / MIN_PHOTO_SECONDS);
   const totalMoveSeconds = AVAILABLE_SECONDS - sumValues(slotCounts) * slotSeconds;
 

@@ -1,4 +1,4 @@
-import { clamp } from './interpolation';
+import { clampNumber } from './interpolation';
 import { getWorldSize, getZoomForWorldSize, projectToWorld, unprojectFromWorld } from './mercator';
 import { getPolyline } from './polyline';
 import type { Camera, Point, Rectangle, RouteLayout, Size } from './types';
@@ -33,14 +33,14 @@ export function fitCamera(
     Math.max(area.width, 1) / bounds.width,
     Math.max(area.height, 1) / bounds.height,
   );
-  const worldSize = clamp(fittedWorldSize, viewport.height, getWorldSize(maxZoom));
+  const worldSize = clampNumber(fittedWorldSize, viewport.height, getWorldSize(maxZoom));
 
   const x = bounds.x + bounds.width / 2 - (area.x + (area.width - viewport.width) / 2) / worldSize;
   const y =
     bounds.y + bounds.height / 2 - (area.y + (area.height - viewport.height) / 2) / worldSize;
   const halfHeight = viewport.height / 2 / worldSize;
   return {
-    ...unprojectFromWorld({ x, y: clamp(y, halfHeight, 1 - halfHeight) }),
+    ...unprojectFromWorld({ x, y: clampNumber(y, halfHeight, 1 - halfHeight) }),
     zoom: getZoomForWorldSize(worldSize),
   };
 }

@@ -3,7 +3,13 @@ import { RADIANS_PER_DEGREE } from '@/journey/geometry/sphere';
 import { OPENING_SECONDS } from './allocateTime';
 import type { Schedule } from './buildSchedule';
 import { findSegmentIndex } from './buildTiming';
-import { clamp, easeInOut, easeOutBack, getFraction, interpolate } from './interpolation';
+import {
+  clampNumber,
+  easeInOut,
+  easeOutBack,
+  getFraction,
+  interpolateNumber,
+} from './interpolation';
 import { unprojectFromWorld } from './mercator';
 import { findPathLeg, getMoveProgress, getPathPoint, type MovePath } from './movePath';
 import { readSignal } from './signal';
@@ -90,7 +96,7 @@ function getRouteState(schedule: Schedule, segmentIndex: number, timeSeconds: nu
 
 /** A time outside the video gives its first or its last state. */
 export function getFrameState(schedule: Schedule, requestedSeconds: number): FrameState {
-  const timeSeconds = clamp(requestedSeconds, 0, schedule.durationSeconds);
+  const timeSeconds = clampNumber(requestedSeconds, 0, schedule.durationSeconds);
   const segmentIndex = findSegmentIndex(schedule, timeSeconds);
   const routeState = getRouteState(schedule, segmentIndex, timeSeconds);
   const legStartM = schedule.stopDistancesM[routeState.legIndex]!;
@@ -101,6 +107,6 @@ export function getFrameState(schedule: Schedule, requestedSeconds: number): Fra
     timeSeconds,
     segmentIndex,
     map: { ...routeState, ...getCameraState(schedule, timeSeconds), routeOutlineOpacity },
-    travelledDistanceM: interpolate(legStartM, legEndM, routeState.legProgress),
+    travelledDistanceM: interpolateNumber(legStartM, legEndM, routeState.legProgress),
   };
 }

@@ -1,20 +1,23 @@
 import type { Point } from './types';
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
-  return { x: interpolate(from.x, to.x, fraction), y: interpolate(from.y, to.y, fraction) };
+  return {
+    x: interpolateNumber(from.x, to.x, fraction),
+    y: interpolateNumber(from.y, to.y, fraction),
+  };
 }
 
 /** Where `value` lies between `start` and `end`, clamped to 0..1. It is 1 for an empty range. */
 export function getFraction(value: number, start: number, end: number): number {
-  return end > start ? clamp((value - start) / (end - start), 0, 1) : 1;
+  return end > start ? clampNumber((value - start) / (end - start), 0, 1) : 1;
 }
 
 export function easeInOut(fraction: number): number {

@@ -1,12 +1,12 @@
-import { clamp, interpolate } from './interpolation';
+import { clampNumber, interpolateNumber } from './interpolation';
 
 /** A signal is a value over the whole video, as an array with this many samples per second. */
 export const SAMPLE_RATE = 30;
 
 export function readSignal(signal: number[], timeSeconds: number): number {
-  const position = clamp(timeSeconds * SAMPLE_RATE, 0, signal.length - 1);
+  const position = clampNumber(timeSeconds * SAMPLE_RATE, 0, signal.length - 1);
   const index = Math.floor(position);
-  return interpolate(signal[index]!, signal[Math.ceil(position)]!, position - index);
+  return interpolateNumber(signal[index]!, signal[Math.ceil(position)]!, position - index);
 }
 
 /** Repeats the first and the last sample, so that a window at index `i` is `i..i + 2 × radius`. */

@@ -1,7 +1,7 @@
 import { buildSchedule } from '@/flyover/buildSchedule';
 import { FRAME_LAYOUTS } from '@/flyover/frameLayout';
 import { getFrameState } from '@/flyover/getFrameState';
-import { interpolate } from '@/flyover/interpolation';
+import { interpolateNumber } from '@/flyover/interpolation';
 import { projectToScreen } from '@/flyover/mercator';
 import type { Size } from '@/flyover/types';
 import { createFormatter } from '@/formatting/createFormatter';
@@ -65,7 +65,7 @@ function createOverlay(
 
   function getTime(segmentIndex: number, fraction: number) {
     const { startSeconds, endSeconds } = plan.segments[segmentIndex]!;
-    return interpolate(startSeconds, endSeconds, fraction);
+    return interpolateNumber(startSeconds, endSeconds, fraction);
   }
 
   const listTimes = (fractions: number[]) =>

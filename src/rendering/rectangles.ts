@@ -1,6 +1,6 @@
 import type { SkRRect } from '@shopify/react-native-skia';
 
-import { interpolate } from '@/flyover/interpolation';
+import { interpolateNumber } from '@/flyover/interpolation';
 import type { Point, Rectangle, Size } from '@/flyover/types';
 
 export function getCentre({ x, y, width, height }: Rectangle): Point {
@@ -18,10 +18,10 @@ export function expandRectangle({ x, y, width, height }: Rectangle, margin: numb
 
 export function interpolateRectangle(from: Rectangle, to: Rectangle, fraction: number): Rectangle {
   return {
-    x: interpolate(from.x, to.x, fraction),
-    y: interpolate(from.y, to.y, fraction),
-    width: interpolate(from.width, to.width, fraction),
-    height: interpolate(from.height, to.height, fraction),
+    x: interpolateNumber(from.x, to.x, fraction),
+    y: interpolateNumber(from.y, to.y, fraction),
+    width: interpolateNumber(from.width, to.width, fraction),
+    height: interpolateNumber(from.height, to.height, fraction),
   };
 }
 

@@ -13,7 +13,7 @@ const DROP_ANIMATION_MS = 500;
 
 let app: OpenedApp;
 
-afterEach(() => app.close());
+afterEach(() => app.closeApp());
 
 test('a sideways drag in the picker selects the photos that it crosses', async () => {
   app = await openApp({ permission: 'full' });

@@ -8,7 +8,7 @@ const EXPORT_TEST_TIMEOUT_MS = 900_000;
 
 let app: OpenedApp;
 
-afterEach(() => app.close());
+afterEach(() => app.closeApp());
 
 /** From a fresh install to the timeline of the three-stop sample trip. */
 async function importShortTrip() {
@@ -80,7 +80,7 @@ test(
   async () => {
     await importShortTrip();
 
-    await app.restart();
+    await app.restartApp();
     await openTimeline(app.page);
 
     expect(await getStopCard(app.page, 3).getAttribute('aria-label')).toContain('Reine');

@@ -20,7 +20,7 @@ const LONG_PRESS_MS = 600;
 
 let app: OpenedApp;
 
-afterEach(() => app.close());
+afterEach(() => app.closeApp());
 
 async function openScrolledTimeline(options: AppOptions = { projects: ['portugal'] }) {
   app = await openApp(options);

@@ -14,7 +14,7 @@ beforeAll(async () => {
   app = await openApp({ projects: ['greece'], viewport, reducedMotion: 'reduce' });
 });
 
-afterAll(() => app.close());
+afterAll(() => app.closeApp());
 
 /** The markup of each visible control that has no role, no label, or too small a target. */
 function listFaultyControls(page: Page): Promise<string[]> {
@@ -42,7 +42,7 @@ test.each([
 ])(
   'every control of $screenName has a role, a label and a full target',
   async ({ buttonNames }) => {
-    await app.restart();
+    await app.restartApp();
     for (const buttonName of buttonNames) await pressButton(app.page, buttonName);
     await app.controls.waitUntilSettled();
 

@@ -9,10 +9,10 @@ export const scenarios: Scenario[] = [
       // No edit leaves stops without legs, so the timeline throws on this document.
       document.journey.legs = [];
     }),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await pressButton(page, /^Svolvær to Reine/);
       await page.getByText('We took a wrong turn').waitFor();
-      await capture('error-boundary');
+      await captureScreen('error-boundary');
     },
   },
 ];

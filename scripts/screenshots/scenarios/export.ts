@@ -31,16 +31,16 @@ export const scenarios: Scenario[] = [
   {
     name: 'setup',
     options: { projects: ['portugal'] },
-    async run({ page, controls, rotate, capture }) {
+    async run({ page, controls, rotateDevice, captureScreen }) {
       await openExport(page);
-      await capture('export-setup');
-      await rotate();
-      await capture('export-setup-landscape');
-      await rotate();
+      await captureScreen('export-setup');
+      await rotateDevice();
+      await captureScreen('export-setup-landscape');
+      await rotateDevice();
       await controls.suspendCalls('tileSource');
       await page.getByRole('switch').click();
       await waitForText(page, 'Saving the maps');
-      await capture('export-saving-offline-maps');
+      await captureScreen('export-saving-offline-maps');
     },
   },
   {
@@ -50,13 +50,13 @@ export const scenarios: Scenario[] = [
       viewport: { width: 320, height: 568 },
       setUp: (controls) => controls.setMaxFrameRate(30),
     },
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       await openExport(page);
-      await capture('export-setup-small');
+      await captureScreen('export-setup-small');
       await controls.setStorageFull(true);
       await pressButton(page, 'Export video');
       await waitForText(page, 'Not enough space');
-      await capture('export-storage-full-small');
+      await captureScreen('export-storage-full-small');
     },
   },
   {
@@ -70,88 +70,88 @@ export const scenarios: Scenario[] = [
         await controls.suspendCalls('geocoder');
       },
     },
-    async run({ page, controls, rotate, capture }) {
+    async run({ page, controls, rotateDevice, captureScreen }) {
       await openExport(page);
       await pressButton(page, 'Export video');
       await waitForText(page, 'Finding names and roads');
-      await capture('export-waiting-for-names');
+      await captureScreen('export-waiting-for-names');
       await controls.suspendCalls('tileSource');
       await pressButton(page, 'Export now');
       await waitForText(page, 'Getting the map');
-      await capture('export-getting-map');
+      await captureScreen('export-getting-map');
       await controls.setFailure('tileSource', 'offline');
       await controls.resumeCalls('tileSource');
       await waitForText(page, 'Export anyway');
-      await capture('export-missing-tiles');
+      await captureScreen('export-missing-tiles');
       await controls.setFailure('tileSource', null);
-      await rotate();
-      await capture('export-missing-tiles-landscape');
+      await rotateDevice();
+      await captureScreen('export-missing-tiles-landscape');
     },
   },
   {
     name: 'faults',
     options: { projects: ['lofoten'] },
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       await openExport(page);
       await controls.setStorageFull(true);
       await pressButton(page, 'Export video');
       await waitForText(page, 'Not enough space');
-      await capture('export-storage-full');
+      await captureScreen('export-storage-full');
       await controls.setStorageFull(false);
       await controls.suspendCalls('photoLibrary');
       await pressButton(page, 'Retry');
       await pressButton(page, 'Cancel');
       await waitForText(page, 'Export cancelled');
-      await capture('export-cancelled');
+      await captureScreen('export-cancelled');
       await pressButton(page, 'Retry');
       await controls.setForeground(false);
       await controls.setForeground(true);
       await waitForText(page, 'The export was interrupted');
-      await capture('export-interrupted');
+      await captureScreen('export-interrupted');
       await controls.resumeCalls('photoLibrary');
       await controls.setFailure('photoLibrary', new Error('The original is in the cloud'));
       await controls.setFailure('videoEncoder', 'failed');
       await pressButton(page, 'Retry');
       await waitForText(page, 'Some photos didn’t load');
-      await capture('export-unavailable-photos');
+      await captureScreen('export-unavailable-photos');
       await pressButton(page, 'Export anyway');
       await waitForText(page, 'We couldn’t make the video');
-      await capture('export-encoder-failed');
+      await captureScreen('export-encoder-failed');
     },
   },
   {
     name: 'job',
     options: { projects: ['lofoten'] },
-    async run({ page, controls, rotate, capture }) {
+    async run({ page, controls, rotateDevice, captureScreen }) {
       const timing = buildTiming((await controls.loadDocument('lofoten'))!.journey);
       await openExport(page);
       await pressButton(page, 'Export video');
       await renderUntilStop(page, timing, 1);
-      await capture('export-rendering');
+      await captureScreen('export-rendering');
       await pressButton(page, 'Back');
-      await capture('export-leave-prompt');
+      await captureScreen('export-leave-prompt');
       await pressButton(page, 'Keep going');
-      await rotate();
+      await rotateDevice();
       await controls.resumeCalls('videoEncoder');
       await renderUntilStop(page, timing, 2);
-      await capture('export-rendering-landscape');
+      await captureScreen('export-rendering-landscape');
       await controls.resumeCalls('videoEncoder');
       await waitForVideo(page);
-      await capture('export-done-landscape');
-      await rotate();
-      await capture('export-done');
+      await captureScreen('export-done-landscape');
+      await rotateDevice();
+      await captureScreen('export-done');
       await controls.setLibraryState({ saveResult: 'denied' });
       await pressButton(page, 'Save to Photos');
       await waitForText(page, 'Open Settings');
-      await capture('export-save-denied');
+      await captureScreen('export-save-denied');
       await controls.setFailure('exportFiles', new Error('No share target'));
       await pressButton(page, 'Share');
       await waitForText(page, 'We couldn’t share the video');
-      await capture('export-share-failed');
+      await captureScreen('export-share-failed');
       await controls.setLibraryState({ saveResult: 'saved' });
       await pressButton(page, 'Save to Photos');
       await waitForText(page, 'Saved to Photos');
-      await capture('export-saved');
+      await captureScreen('export-saved');
     },
   },
 ];

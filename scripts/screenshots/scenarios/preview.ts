@@ -22,21 +22,21 @@ export const scenarios: Scenario[] = [
   {
     name: 'playback',
     options: { projects: ['portugal'] },
-    async run({ page, controls, rotate, capture }) {
+    async run({ page, controls, rotateDevice, captureScreen }) {
       const document = (await controls.loadDocument('portugal'))!;
       await openPausedPreview(page);
       await showSegment(page, document, ['opening', 0, 0]);
-      await capture('preview-opening');
+      await captureScreen('preview-opening');
       await showSegment(page, document, ['move', 4, 0.5]);
-      await capture('preview-leg');
+      await captureScreen('preview-leg');
       await showSegment(page, document, ['closing', 0, 1]);
-      await capture('preview-ended');
+      await captureScreen('preview-ended');
       await showSegment(page, document, ['dwell', 3, 0.7]);
-      await capture('preview-stop');
-      await rotate();
-      await capture('preview-stop-sideways');
+      await captureScreen('preview-stop');
+      await rotateDevice();
+      await captureScreen('preview-stop-sideways');
       await showSegment(page, document, ['move', -2, 0.5]);
-      await capture('preview-flight-sideways');
+      await captureScreen('preview-flight-sideways');
     },
   },
   {
@@ -48,10 +48,10 @@ export const scenarios: Scenario[] = [
       journey.photos = journey.photos.filter((photo) => photo.stopId === journey.stops[0]!.id);
       journey.legs = [];
     }),
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       await openPausedPreview(page);
       await showSegment(page, (await controls.loadDocument('greece'))!, ['dwell', 0, 0.8]);
-      await capture('preview-one-stop-dark');
+      await captureScreen('preview-one-stop-dark');
     },
   },
 ];

@@ -4,17 +4,17 @@ export const scenarios: Scenario[] = [
   {
     name: 'opening',
     options: { setUp: (controls) => controls.suspendCalls('database') },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByLabel('Opening Milereel').waitFor();
-      await capture('splash');
+      await captureScreen('splash');
     },
   },
   ...(['failed', 'newerVersion'] as const).map((failure): Scenario => ({
     name: failure,
     options: { setUp: (controls) => controls.setFailure('database', failure) },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await page.getByRole('button', { name: 'Retry' }).waitFor();
-      await capture(failure === 'failed' ? 'splash-failed' : 'splash-newer-database');
+      await captureScreen(failure === 'failed' ? 'splash-failed' : 'splash-newer-database');
     },
   })),
 ];

@@ -22,39 +22,39 @@ export const scenarios: Scenario[] = [
         .flatMap(({ id, lat }) => (lat === null ? [] : id));
       document.journey = movePhotos(journey, photoIds, journey.stops[0]!.id, context);
     }),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await pressButton(page, /^Lisbon to Madeira/);
       await pressButton(page, /^Stop 1: /);
       await page.getByLabel('Caption').fill('Custard tarts and steep streets');
       await page.getByLabel('Caption').blur();
-      await capture('stop-editor');
+      await captureScreen('stop-editor');
       await pressButton(page, /^Photo 1 of/);
-      await capture('stop-editor-photo');
+      await captureScreen('stop-editor-photo');
       await pressButton(page, 'Close photo');
       await pressButton(page, 'Select');
       await page.getByRole('checkbox').first().click();
-      await capture('stop-editor-selection');
+      await captureScreen('stop-editor-selection');
       await pressButton(page, /^Arrange/);
-      await capture('stop-editor-selection-actions');
+      await captureScreen('stop-editor-selection-actions');
       await pressButton(page, /^Play first/);
       await pressButton(page, 'Add photos');
-      await capture('stop-editor-add-photos');
+      await captureScreen('stop-editor-add-photos');
       await pressButton(page, 'Done');
       await pressButton(page, /^Marker, /);
-      await capture('stop-editor-marker-default');
+      await captureScreen('stop-editor-marker-default');
       await chooseOption(page, 'Emoji');
-      await capture('stop-editor-marker');
+      await captureScreen('stop-editor-marker');
       await pressButton(page, 'Done');
       await page.getByLabel('Caption').fill(OVERLONG_CAPTION);
-      await capture('stop-editor-caption-limit');
+      await captureScreen('stop-editor-caption-limit');
       await pressButton(page, 'Back');
-      await capture('stop-editor-unsaved');
+      await captureScreen('stop-editor-unsaved');
     },
   },
   {
     name: 'search',
     options: { projects: ['portugal'] },
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       const searchField = page.getByPlaceholder('Search for a place');
       async function submitSearch(text: string) {
         await searchField.fill(text);
@@ -62,21 +62,21 @@ export const scenarios: Scenario[] = [
       }
       await pressButton(page, /^Lisbon to Madeira/);
       await pressButton(page, 'Add where you started');
-      await capture('stop-editor-new');
+      await captureScreen('stop-editor-new');
       await controls.suspendCalls('geocoder');
       await submitSearch('Porto');
-      await capture('stop-editor-search-loading');
+      await captureScreen('stop-editor-search-loading');
       await controls.resumeCalls('geocoder');
-      await capture('stop-editor-search-results');
+      await captureScreen('stop-editor-search-results');
       await submitSearch('Qzx');
-      await capture('stop-editor-search-empty');
+      await captureScreen('stop-editor-search-empty');
       await submitSearch('95.2, 200.4');
-      await capture('stop-editor-search-invalid');
+      await captureScreen('stop-editor-search-invalid');
       await controls.setOnline(false);
       await submitSearch('London');
-      await capture('stop-editor-search-offline');
+      await captureScreen('stop-editor-search-offline');
       await submitSearch('41.15, -8.61');
-      await capture('stop-editor-offline-name');
+      await captureScreen('stop-editor-offline-name');
     },
   },
 ];

@@ -38,128 +38,128 @@ export const scenarios: Scenario[] = [
   {
     name: 'stops',
     options: captionedTrip,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
-      await capture('timeline-suggestion');
+      await captureScreen('timeline-suggestion');
       await dismissSuggestion(page);
-      await capture('timeline');
+      await captureScreen('timeline');
       await scrollTimeline(page, 620);
-      await capture('timeline-scrolled');
+      await captureScreen('timeline-scrolled');
 
       await pressPointer(page, page.getByRole('button', { name: 'Reorder Sintra' }));
       await movePointer(page, { x: 340, y: 200 });
-      await capture('timeline-dragging-stop');
+      await captureScreen('timeline-dragging-stop');
       await page.mouse.up();
       await page.getByText(/is now stop/).waitFor();
-      await capture('timeline-undo');
+      await captureScreen('timeline-undo');
       await scrollTimeline(page, 10_000);
-      await capture('timeline-end');
+      await captureScreen('timeline-end');
     },
   },
   {
     name: 'unplaced',
     options: captionedTrip,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
       await scrollTimeline(page, 330);
       await pressButton(page, /^Unplaced/);
-      await capture('timeline-unplaced');
+      await captureScreen('timeline-unplaced');
       await pressPointer(page, page.getByRole('checkbox').first());
       await movePointer(page, await getCentre(getStopCard(page, 2)));
-      await capture('timeline-dragging-photo');
+      await captureScreen('timeline-dragging-photo');
       await movePointer(page, await getCentre(page.getByRole('checkbox').first()));
       await page.mouse.up();
       await page.getByRole('checkbox').last().click();
-      await capture('timeline-unplaced-selected');
+      await captureScreen('timeline-unplaced-selected');
       await pressButton(page, 'Move to stop');
-      await capture('timeline-stop-picker');
+      await captureScreen('timeline-stop-picker');
     },
   },
   {
     name: 'menus',
     options: captionedTrip,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
       await pressButton(page, 'Options for Estrela');
-      await capture('timeline-stop-menu');
+      await captureScreen('timeline-stop-menu');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'More options');
-      await capture('timeline-menu');
+      await captureScreen('timeline-menu');
       await pressButton(page, /^Group stops/);
-      await capture('timeline-grouping');
+      await captureScreen('timeline-grouping');
       await pressButton(page, 'Done');
       await pressButton(page, 'More options');
       await pressButton(page, /^Add photos, /);
       await page.getByText('Choose photos').waitFor();
-      await capture('timeline-add-photos');
+      await captureScreen('timeline-add-photos');
     },
   },
   {
     name: 'leg-sheet',
     options: captionedTrip,
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       await openTimeline(page);
       await dismissSuggestion(page);
       await pressButton(page, /^Leg 1:/);
-      await capture('leg-sheet');
+      await captureScreen('leg-sheet');
       await chooseOption(page, 'Plane');
-      await capture('leg-sheet-road-disabled');
+      await captureScreen('leg-sheet-road-disabled');
       await controls.setOnline(false);
       await chooseOption(page, 'Car');
       await page.getByText(/You’re offline/).waitFor();
-      await capture('leg-sheet-fallback');
+      await captureScreen('leg-sheet-fallback');
       await pressButton(page, 'Done');
-      await capture('timeline-leg-fallback');
+      await captureScreen('timeline-leg-fallback');
       await controls.suspendCalls('router');
       await controls.setOnline(true);
-      await capture('timeline-leg-pending');
+      await captureScreen('timeline-leg-pending');
       await pressButton(page, /^Leg 1:/);
-      await capture('leg-sheet-pending');
+      await captureScreen('leg-sheet-pending');
     },
   },
   {
     name: 'style-sheet',
     options: captionedTrip,
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
       await pressButton(page, 'Style');
-      await capture('style-sheet');
+      await captureScreen('style-sheet');
       await chooseOption(page, 'Emoji');
       await chooseOption(page, 'Dark');
-      await capture('style-sheet-emoji');
+      await captureScreen('style-sheet-emoji');
       await pressButton(page, 'More emoji');
-      await capture('emoji-picker');
+      await captureScreen('emoji-picker');
       await page.getByLabel('Search emoji').fill('zzzz');
-      await capture('emoji-picker-no-results');
+      await captureScreen('emoji-picker-no-results');
       await page.getByLabel('Search emoji').fill('sailboat');
       await page.getByRole('radio', { name: 'sailboat' }).click();
       await pressButton(page, 'Done');
-      await capture('timeline-dark-map');
+      await captureScreen('timeline-dark-map');
     },
   },
   {
     name: 'photo-warnings',
     options: captionedTrip,
-    async run({ page, controls, capture }) {
+    async run({ page, controls, captureScreen }) {
       await openTimeline(page);
       await controls.deleteAssets(['/photos/portugal-01.jpg', '/photos/portugal-07.jpg']);
       await page.getByText(/photos are missing/).waitFor();
-      await capture('timeline-missing-photos');
+      await captureScreen('timeline-missing-photos');
       await pressButton(page, 'Review');
-      await capture('timeline-missing-photos-list');
+      await captureScreen('timeline-missing-photos-list');
       await pressButton(page, 'Done');
       await controls.setPermission('denied');
-      await capture('timeline-access-off');
+      await captureScreen('timeline-access-off');
     },
   },
   {
     name: 'no-stops',
     options: editSampleTrip('portugal', (document) => keepFirstStops(document, 0)),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
-      await capture('timeline-no-stops');
+      await captureScreen('timeline-no-stops');
       await page.getByRole('checkbox').first().click();
-      await capture('timeline-no-stops-unplaced');
+      await captureScreen('timeline-no-stops-unplaced');
     },
   },
   {
@@ -168,30 +168,30 @@ export const scenarios: Scenario[] = [
       keepFirstStops(document, 1);
       document.journey.photos = document.journey.photos.filter(({ stopId }) => stopId !== null);
     }),
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
-      await capture('timeline-one-stop');
+      await captureScreen('timeline-one-stop');
     },
   },
   {
     name: 'limits',
     options: { setUp: (controls) => saveLongJourney(controls, 100) },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
-      await capture('timeline-condensed');
+      await captureScreen('timeline-condensed');
       await scrollTimeline(page, 100_000);
-      await capture('timeline-limits');
+      await captureScreen('timeline-limits');
       await pressButton(page, 'Add where you went next');
-      await capture('timeline-stop-limit');
+      await captureScreen('timeline-stop-limit');
     },
   },
   {
     name: 'narrow',
     options: { ...captionedTrip, viewport: { width: 320, height: 640 } },
-    async run({ page, capture }) {
+    async run({ page, captureScreen }) {
       await openTimeline(page);
       await scrollTimeline(page, 400);
-      await capture('timeline-narrow');
+      await captureScreen('timeline-narrow');
     },
   },
 ];

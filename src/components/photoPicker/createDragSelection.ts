@@ -1,4 +1,4 @@
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import type { Point } from '@/flyover/types';
 import type { Selection, SelectionStore } from '@/stores/selectionStore';
 
@@ -59,7 +59,7 @@ export function createDragSelection(
     const step =
       getEdgePressure(drag.pointer.y, { top: 0, bottom: viewportHeight }) * MAX_SCROLL_STEP;
     if (step !== 0) {
-      scrollTo(clamp(getScrollOffset() + step, 0, layout.height - viewportHeight));
+      scrollTo(clampNumber(getScrollOffset() + step, 0, layout.height - viewportHeight));
       moveDrag(drag.pointer);
     }
     requestAnimationFrame(scrollAtEdge);

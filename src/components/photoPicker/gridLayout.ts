@@ -1,4 +1,4 @@
-import { clamp, findFloorIndex } from '@/flyover/interpolation';
+import { clampNumber, findFloorIndex } from '@/flyover/interpolation';
 import type { Point } from '@/flyover/types';
 import type { LibraryDay } from '@/services/photoImport/groupAssetsByDay';
 import type { LibraryAsset } from '@/services/photoLibrary/PhotoLibrary';
@@ -49,7 +49,7 @@ export function buildGridLayout(days: LibraryDay[], width: number): GridLayout {
 export function findAssetIndex({ rows, cellSize }: GridLayout, { x, y }: Point): number | null {
   const row = rows[findFloorIndex(rows.length, (index) => rows[index]!.top, y)];
   if (row?.kind !== 'photos') return null;
-  return clamp(row.startIndex + Math.floor(x / cellSize), row.startIndex, row.endIndex - 1);
+  return clampNumber(row.startIndex + Math.floor(x / cellSize), row.startIndex, row.endIndex - 1);
 }
 
 /** The assets from one index to the other, both included, starting at `fromIndex`. */

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@/types';
 
-import { clamp } from '../interpolation';
+import { clampNumber } from '../interpolation';
 import { getZoomForWorldSize } from '../mercator';
 import type { MovePath } from '../movePath';
 
@@ -34,5 +34,9 @@ export function getMoveZoomRange({ legs }: MovePath): ZoomRange {
 /** The zoom halfway through the move, before the speed limits apply. */
 export function getMoveZoom(path: MovePath): number {
   const { min, max } = getMoveZoomRange(path);
-  return clamp(getZoomForWorldSize(MOVE_LENGTH_POINTS / path.length), min, max - ZOOM_HEADROOM);
+  return clampNumber(
+    getZoomForWorldSize(MOVE_LENGTH_POINTS / path.length),
+    min,
+    max - ZOOM_HEADROOM,
+  );
 }

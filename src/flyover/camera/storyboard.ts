@@ -1,6 +1,6 @@
 import { fitCamera } from '../fitCamera';
 import { FRAME_LAYOUTS, type FrameLayout } from '../frameLayout';
-import { clamp } from '../interpolation';
+import { clampNumber } from '../interpolation';
 import { projectToScreen, projectToWorld } from '../mercator';
 import type { MovePath } from '../movePath';
 import type { FlyoverPlan, Point, Rectangle, Timing } from '../types';
@@ -52,7 +52,10 @@ export function buildStoryboard(
     const { x, y } = projectToScreen({ lon, lat }, camera, layout.size);
     // A route around the world is wider than the frame, and the stop must stay in view.
     const maxX = layout.size.width - OVERVIEW_STOP_MARGIN_POINTS;
-    return { zoom: camera.zoom, anchor: { x: clamp(x, OVERVIEW_STOP_MARGIN_POINTS, maxX), y } };
+    return {
+      zoom: camera.zoom,
+      anchor: { x: clampNumber(x, OVERVIEW_STOP_MARGIN_POINTS, maxX), y },
+    };
   }
 
   return {

@@ -1,4 +1,4 @@
-import { getFraction, interpolate } from '../interpolation';
+import { getFraction, interpolateNumber } from '../interpolation';
 import { getZoomForWorldSize } from '../mercator';
 import { SAMPLE_RATE } from '../signal';
 import type { MoveSegment, Segment } from '../types';
@@ -78,6 +78,6 @@ export function buildTargetZooms(storyboard: Storyboard, sampleCount: number): n
     const from = keyframes[nextIndex - 1]!;
     const to = keyframes[nextIndex]!;
     const fraction = getFraction(timeSeconds, from.timeSeconds, to.timeSeconds);
-    return interpolate(from.zoom, to.zoom, fraction);
+    return interpolateNumber(from.zoom, to.zoom, fraction);
   });
 }

@@ -1,4 +1,4 @@
-import { findFloorIndex, getFraction, interpolate } from '@/flyover/interpolation';
+import { findFloorIndex, getFraction, interpolateNumber } from '@/flyover/interpolation';
 import { getPolylinePoint, type Polyline } from '@/flyover/polyline';
 import type { Point } from '@/flyover/types';
 
@@ -37,7 +37,7 @@ export function getTraceLength({ points, lengths }: LegTrace, offset: number): n
   if (points.length < 2) return 0;
   const index = findFloorIndex(points.length - 1, (at) => points[at]!.offset, offset);
   const fraction = getFraction(offset, points[index]!.offset, points[index + 1]!.offset);
-  return interpolate(lengths[index]!, lengths[index + 1]!, fraction);
+  return interpolateNumber(lengths[index]!, lengths[index + 1]!, fraction);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { clamp, easeInOut, getFraction, interpolate } from '@/flyover/interpolation';
+import { clampNumber, easeInOut, getFraction, interpolateNumber } from '@/flyover/interpolation';
 import { projectToWorld } from '@/flyover/mercator';
 import type { MapFrame, Point } from '@/flyover/types';
 import type { Coordinates } from '@/types';
@@ -51,7 +51,7 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
   const { camera, reachedStopCount, latestMarkerScale, vehicle } = frame;
   const markers = getMarkers(content);
   const latestIndex = reachedStopCount - 1;
-  const arrivalFraction = clamp(latestMarkerScale, 0, 1);
+  const arrivalFraction = clampNumber(latestMarkerScale, 0, 1);
 
   /** The stop at `focusIndex` is whole, and the markers that it would cover become dots. */
   function getMarkerScale(stopIndex: number, focusIndex: number) {
@@ -65,7 +65,7 @@ export function listSpritePlacements(content: MapContent, frame: MapFrame): Spri
   const dots: SpritePlacement[] = [];
   const discs: SpritePlacement[] = [];
   markers.slice(0, Math.max(0, latestIndex)).forEach((marker, stopIndex) => {
-    const scale = interpolate(
+    const scale = interpolateNumber(
       getMarkerScale(stopIndex, latestIndex - 1),
       getMarkerScale(stopIndex, latestIndex),
       arrivalFraction,

@@ -1,4 +1,4 @@
-import { clamp, getFraction } from '@/flyover/interpolation';
+import { clampNumber, getFraction } from '@/flyover/interpolation';
 import type { MoveSegment } from '@/flyover/types';
 
 import type { ResourceScope } from '../createResourceScope';
@@ -72,7 +72,8 @@ export function createMoveBannerBuilder(context: OverlayContext, sharedScope: Re
       bounds,
       caption: null,
       drawContent(canvas, { map, travelledDistanceM }) {
-        const { vehicle } = legs[clamp(map.legIndex, move.fromStopIndex, move.toStopIndex - 1)]!;
+        const { vehicle } =
+          legs[clampNumber(map.legIndex, move.fromStopIndex, move.toStopIndex - 1)]!;
         const sweepDegrees = 360 * getFraction(travelledDistanceM, startDistanceM, endDistanceM);
         canvas.drawCircle(badgeCentre.x, badgeCentre.y, BADGE_SIZE.width / 2, badgePaint);
         canvas.drawArc(

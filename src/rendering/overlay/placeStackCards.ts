@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { interpolate } from '@/flyover/interpolation';
+import { interpolateNumber } from '@/flyover/interpolation';
 import type { DwellSegment, Rectangle } from '@/flyover/types';
 
 import { measureImage } from '../drawImageToFill';
@@ -57,9 +57,9 @@ export function placeStackCards(
     const photo = measureImage(image);
     const { width, height } = fitCard(photo, restingArea, landingTiltDegrees);
     const scale =
-      interpolate(LANDING_SCALE, 1, landing) *
-      interpolate(1, COVERED_SCALE, covering) *
-      interpolate(1, EXIT_SCALE, exit);
+      interpolateNumber(LANDING_SCALE, 1, landing) *
+      interpolateNumber(1, COVERED_SCALE, covering) *
+      interpolateNumber(1, EXIT_SCALE, exit);
     const dropDistance = Math.min(MAX_DROP_DISTANCE, (restingArea.height - height) / 3);
     const centre = { ...areaCentre, y: areaCentre.y - dropDistance * (1 - landing) };
     const shownSeconds = Math.min(timeSeconds - startSeconds, 2 * photoSeconds);
@@ -67,7 +67,7 @@ export function placeStackCards(
       photo,
       bounds: placeAround(centre, { width: width * scale, height: height * scale }),
       // A covered card turns back to its landing tilt, which fans the stack out.
-      tiltDegrees: interpolate(landingTiltDegrees, tiltDegrees, landing - covering),
+      tiltDegrees: interpolateNumber(landingTiltDegrees, tiltDegrees, landing - covering),
       zoom: 1 + PUSH_IN_PER_SECOND * shownSeconds,
       opacity: appearance * (1 - exit),
       hidesLowerCards: appearance === 1,

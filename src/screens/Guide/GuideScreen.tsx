@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettings } from '@/stores/hooks/useSettings';
 import { colors } from '@/styles/colors';
@@ -57,7 +57,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
   useEffect(() => markGuideSeen(), []);
 
   function changeStep(offset: number) {
-    setStepIndex((index) => clamp(index + offset, 0, STEPS.length - 1));
+    setStepIndex((index) => clampNumber(index + offset, 0, STEPS.length - 1));
   }
 
   const footer = (

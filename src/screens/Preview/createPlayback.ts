@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 
 /** After a longer stall the video resumes where it was instead of skipping ahead. */
 const MAX_FRAME_SECONDS = 0.25;
@@ -53,7 +53,7 @@ export function createPlayback(initialDurationSeconds: number) {
       previousFrameMs = shouldContinue ? frameMs : null;
       if (shouldContinue) requestFrame();
       set({
-        timeSeconds: clamp(targetSeconds, 0, durationSeconds),
+        timeSeconds: clampNumber(targetSeconds, 0, durationSeconds),
         isPlaying: isPlaying && !isFinished,
       });
     }

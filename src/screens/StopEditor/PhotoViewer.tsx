@@ -9,7 +9,7 @@ import { createPagingGesture } from '@/components/createPagingGesture';
 import { IconButton } from '@/components/IconButton';
 import { ModalLayer } from '@/components/ModalLayer';
 import { Text } from '@/components/Text';
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import { colors } from '@/styles/colors';
 import { durations, spacing } from '@/styles/tokens';
 
@@ -26,7 +26,7 @@ export function PhotoViewer({ assetUris, initialIndex, onClose }: PhotoViewerPro
   const position = `${index + 1} of ${assetUris.length}`;
 
   function changePhoto(offset: number) {
-    setIndex((current) => clamp(current + offset, 0, lastIndex));
+    setIndex((current) => clampNumber(current + offset, 0, lastIndex));
   }
 
   return (

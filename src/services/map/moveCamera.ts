@@ -1,4 +1,4 @@
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import {
   getWorldSize,
   projectToWorld,
@@ -17,7 +17,7 @@ export function panCamera(camera: Camera, offset: Point, viewport: Size): Camera
   const centre = projectToWorld(camera.lon, camera.lat);
   const halfHeight = Math.min(0.5, viewport.height / 2 / worldSize);
   const x = centre.x - offset.x / worldSize;
-  const y = clamp(centre.y - offset.y / worldSize, halfHeight, 1 - halfHeight);
+  const y = clampNumber(centre.y - offset.y / worldSize, halfHeight, 1 - halfHeight);
   return { ...unprojectFromWorld({ x, y }), zoom: camera.zoom };
 }
 
@@ -28,7 +28,7 @@ export function zoomCamera(
   focalPoint: Point,
   viewport: Size,
 ): Camera {
-  const zoom = clamp(camera.zoom + levelCount, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(camera.zoom + levelCount, MIN_ZOOM, MAX_ZOOM);
   const centredCamera = { ...unprojectFromScreen(focalPoint, camera, viewport), zoom };
   const offset = { x: focalPoint.x - viewport.width / 2, y: focalPoint.y - viewport.height / 2 };
   return panCamera(centredCamera, offset, viewport);

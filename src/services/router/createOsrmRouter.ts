@@ -1,4 +1,4 @@
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import { getDistanceM } from '@/journey/geometry/sphere';
 import { getRoutingProfile } from '@/journey/legs/vehicleRules';
 import { roundCoordinates } from '@/journey/naming/coordinateText';
@@ -14,7 +14,7 @@ const MAX_SNAP_RADIUS_M = 5000;
 /** Half the leg: a road that is farther from a stop does not represent the leg. */
 function getSnapRadiusM(from: Coordinates, to: Coordinates): number {
   const halfDistanceM = Math.round(getDistanceM(from, to) / 2);
-  return clamp(halfDistanceM, MIN_SNAP_RADIUS_M, MAX_SNAP_RADIUS_M);
+  return clampNumber(halfDistanceM, MIN_SNAP_RADIUS_M, MAX_SNAP_RADIUS_M);
 }
 
 export function createOsrmRouter(options: ServiceOptions): Router {

@@ -43,7 +43,7 @@ export function createPhoneVideoEncoder(nativeEncoder: NativeVideoEncoder): Vide
     // The native module holds one session, so a call from an older one must not reach it.
     const isLatest = () => sessionId === latestSessionId;
 
-    async function cancel() {
+    async function cancelSession() {
       if (isLatest()) await callNative(() => nativeEncoder.cancel()).catch(console.warn);
       try {
         // Native code keeps a file that it finished before the cancellation arrived.
@@ -60,7 +60,7 @@ export function createPhoneVideoEncoder(nativeEncoder: NativeVideoEncoder): Vide
       try {
         await callNative(call);
       } catch (error) {
-        await cancel();
+        await cancelSession();
         throw error;
       }
     }
@@ -68,7 +68,7 @@ export function createPhoneVideoEncoder(nativeEncoder: NativeVideoEncoder): Vide
     const session: EncoderSession = {
       appendFrame: (pixels) => runStep(() => nativeEncoder.appendFrame(pixels)),
       finish: () => runStep(() => nativeEncoder.finish()),
-      cancel,
+      cancel: cancelSession,
     };
     return { session, runStep };
   }

@@ -28,11 +28,11 @@ export interface OpenedApp {
   page: Page;
   controls: RemoteControls;
   /** Turns the phone sideways, or back. */
-  rotate(): Promise<void>;
+  rotateDevice(): Promise<void>;
   /** Restarts the app. Storage and the permission persist; every other control is reset. */
-  restart(setUp?: SetUp): Promise<void>;
+  restartApp(setUp?: SetUp): Promise<void>;
   /** Rejects if the page had an uncaught error or sent a request to another host. */
-  close(): Promise<void>;
+  closeApp(): Promise<void>;
 }
 
 const PHONE_VIEWPORT: Size = { width: 390, height: 844 };
@@ -95,7 +95,7 @@ export async function openApp(options: AppOptions = {}): Promise<OpenedApp> {
     if (faults.length > 0) throw new Error(faults.join('\n'));
   }
 
-  async function restart(setUp?: SetUp) {
+  async function restartApp(setUp?: SetUp) {
     const deadline = Date.now() + LOAD_TIMEOUT_MS;
     mountApp = undefined;
     await page.goto(appUrl!, { timeout: LOAD_TIMEOUT_MS });
@@ -109,21 +109,21 @@ export async function openApp(options: AppOptions = {}): Promise<OpenedApp> {
     await page.locator('#root > *').first().waitFor({ state: 'attached' });
   }
 
-  async function rotate() {
+  async function rotateDevice() {
     const { width, height } = page.viewportSize()!;
     await setViewport({ width: height, height: width });
   }
 
-  async function close() {
+  async function closeApp() {
     await browser.close();
     throwFaults();
   }
 
   try {
-    await restart(() => seedApp(controls, options));
+    await restartApp(() => seedApp(controls, options));
   } catch (error) {
-    await close();
+    await closeApp();
     throw error;
   }
-  return { page, controls, rotate, restart, close };
+  return { page, controls, rotateDevice, restartApp, closeApp };
 }

@@ -11,7 +11,7 @@ export async function prepareApp(): Promise<AppServer> {
   const server = await startAppServer();
   process.env.APP_URL = server.url;
   try {
-    await (await openApp()).close();
+    await (await openApp()).closeApp();
   } catch (error) {
     await server.stop();
     throw error;

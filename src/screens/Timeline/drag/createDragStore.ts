@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { getEdgePressure, type Viewport } from '@/components/getEdgePressure';
-import { clamp } from '@/flyover/interpolation';
+import { clampNumber } from '@/flyover/interpolation';
 import type { Device } from '@/services/device/Device';
 import type { Photo, Stop } from '@/types';
 
@@ -42,7 +42,7 @@ export function createDragStore({ list, playHaptic, onDrop }: DragOptions) {
   }
 
   function findTargetIndex(item: DragItem, { top, bottom }: Viewport) {
-    const contentY = clamp(pointerY, top, bottom) + list.getScrollOffset();
+    const contentY = clampNumber(pointerY, top, bottom) + list.getScrollOffset();
     return item.kind === 'stop'
       ? findGapIndex(list.listRowBounds(), contentY, item.stop.index)
       : findRowIndex(list.listRowBounds(), contentY);
