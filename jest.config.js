@@ -32,6 +32,8 @@ const nodeProject = {
 module.exports = {
   watchPlugins,
   testTimeout: 60_000,
+  // Each test file leaves its own CanvasKit and sql.js memory in the worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,
