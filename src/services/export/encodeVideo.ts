@@ -28,7 +28,7 @@ export interface EncodeVideoOptions {
   onProgress: (progress: number, state: FrameState) => void;
 }
 
-function createPixelRenderer(surface: SkSurface, scene: Scene) {
+function createFrameTarget(surface: SkSurface, scene: Scene) {
   const canvas = surface.getCanvas();
   canvas.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
   const pixelInfo = {
@@ -38,13 +38,20 @@ function createPixelRenderer(surface: SkSurface, scene: Scene) {
     alphaType: ALPHA_PREMULTIPLIED,
   };
 
-  return function renderPixels(state: FrameState): Uint8Array {
+  /** Returns once the GPU has the frame's commands, before it has run them. */
+  function submitFrame(state: FrameState) {
     scene.drawFrame(canvas, state);
     surface.flush();
+  }
+
+  /** Blocks until the GPU has drawn the frame. */
+  function readPixels(state: FrameState): Uint8Array {
     const pixels = canvas.readPixels(0, 0, pixelInfo);
     if (!pixels) throw new Error(`readPixels failed at timeSeconds ${state.timeSeconds}`);
     return pixels as Uint8Array;
-  };
+  }
+
+  return { submitFrame, readPixels };
 }
 
 async function appendFrames(
@@ -53,27 +60,34 @@ async function appendFrames(
   { scene, schedule, fps, signal, onProgress }: EncodeVideoOptions,
 ) {
   const frameCount = getFrameCount(schedule, fps);
-  const renderPixels = createPixelRenderer(surface, scene);
+  const { submitFrame, readPixels } = createFrameTarget(surface, scene);
   let previousAppend = Promise.resolve();
+  let previousPixels: Uint8Array | null = null;
   let lastYieldTime = 0;
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
-    const state = getFrameState(schedule, frameIndex / fps);
-    await rejectOnAbort(scene.loadFrame(state), signal);
-    const pixels = renderPixels(state);
-    const isYieldDue = Date.now() - lastYieldTime >= YIELD_INTERVAL_MS;
-    if (isYieldDue) onProgress(frameIndex / frameCount, state);
 
-    // The encoder works on this frame while the next one is drawn.
+  /** Resolves once the append has started, so the encoder works while the loop goes on. */
+  async function startAppend(pixels: Uint8Array) {
     await rejectOnAbort(previousAppend, signal);
     previousAppend = session.appendFrame(pixels);
     // The next `await previousAppend` throws the error; until then it must not count as unhandled.
     previousAppend.catch(() => {});
+  }
 
-    if (isYieldDue) {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+    const state = getFrameState(schedule, frameIndex / fps);
+    await rejectOnAbort(scene.loadFrame(state), signal);
+    submitFrame(state);
+
+    // This thread's other work runs while the GPU draws.
+    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+      onProgress(frameIndex / frameCount, state);
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastYieldTime = Date.now();
     }
+    if (previousPixels) await startAppend(previousPixels);
+    previousPixels = readPixels(state);
   }
+  if (previousPixels) await startAppend(previousPixels);
   await rejectOnAbort(previousAppend, signal);
 }
 
