@@ -43,7 +43,7 @@ export function ExportWarning({ document, orientation, omissions, onBack }: Expo
       {...describeOmissions(omissions, useIsOnline())}
       poster={<Poster document={document} orientation={orientation} />}
       actions={[
-        { label: 'Retry', onPress: () => answerWarning('retry') },
+        { label: 'Try again', onPress: () => answerWarning('retry') },
         { label: 'Export anyway', onPress: () => answerWarning('continue') },
       ]}
       onBack={onBack}
