@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 
 import type { TileId } from '@/flyover/types';
-import { isTruncatedPng } from '@/rendering/isTruncatedPng';
+import { openEncodedImage } from '@/rendering/decodeImage';
 import type { SkiaApi } from '@/rendering/types';
 import type { MapTheme } from '@/types';
 
@@ -21,13 +21,9 @@ interface DownloadTilesOptions {
   onProgress?: (progress: number) => void;
 }
 
-/** Reads only both ends of the file; Skia decodes the pixels on first use. */
 function isImage(skia: SkiaApi, bytes: Uint8Array): boolean {
-  if (isTruncatedPng(bytes)) return false;
-  const data = skia.Data.fromBytes(bytes);
-  const image = skia.Image.MakeImageFromEncoded(data);
+  const image = openEncodedImage(skia, bytes);
   image?.dispose();
-  data.dispose();
   return image !== null;
 }
 
